@@ -1,0 +1,41 @@
+const { version } = require('./package.json');
+
+const GRAPHITE = '#1C2227';
+
+// The template asks for these; the app uses none. A development build needs INTERNET for its bundler.
+const unusedPermissions = [
+  'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  ...(process.env.APP_VARIANT === 'development' ? [] : ['INTERNET']),
+];
+
+module.exports = {
+  name: 'Backpack Weight Planner',
+  slug: 'backpack-weight-planner',
+  scheme: 'backpackplanner',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: 'app.backpackweightplanner',
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
+  android: {
+    package: 'app.backpackweightplanner',
+    allowBackup: true,
+    adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: GRAPHITE },
+    blockedPermissions: unusedPermissions.map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './assets/icon.png', lang: 'en', themeColor: GRAPHITE },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/icon-foreground.png', imageWidth: 220, backgroundColor: GRAPHITE },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+};

@@ -1,0 +1,100 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+const MAY_IMPORT = {
+  app: ['src/pages', 'components', 'src/platform'],
+  'src/pages': [
+    'src/components',
+    'components',
+    'src/store',
+    'src/engine',
+    'src/format',
+    'src/platform',
+  ],
+  'src/components': ['components', 'src/engine', 'src/format', 'src/platform'],
+  components: ['src/platform'],
+  'src/store': ['src/engine', 'src/platform'],
+  'src/format': ['src/engine'],
+  'src/engine': [],
+  'src/platform': [],
+};
+const layers = Object.keys(MAY_IMPORT);
+const zones = layers.map((target) => ({
+  target,
+  from: layers.filter((layer) => layer !== target && !MAY_IMPORT[target].includes(layer)),
+}));
+
+const PHONE_TRAPS = [
+  {
+    selector: "Property[key.name='fontWeight']",
+    message: 'Each weight is a font family of its own.',
+  },
+  { selector: "Property[key.name='signDisplay']", message: 'Hermes on iOS has no signDisplay.' },
+  {
+    selector:
+      'MemberExpression[property.name=/^(formatToParts|PluralRules|Segmenter|toSorted|groupBy)$/]',
+    message: 'Hermes does not have this on every phone.',
+  },
+  {
+    selector: 'JSXAttribute[name.name=/^stickyHeaderIndices$/]',
+    message: 'Sticky headers move drop targets away from where they were measured.',
+  },
+];
+const STRAY_WORKLET = {
+  selector: "ExpressionStatement[directive='worklet']",
+  message: 'Worklets live in worklets.js, whose test runs each with only its closure.',
+};
+
+module.exports = defineConfig([
+  globalIgnores(['dist', 'dist-phones', '.expo', 'test-results']),
+  expo,
+  {
+    settings: {
+      'import/resolver': { alias: { map: [['@', __dirname]], extensions: ['.js', '.mjs'] } },
+      'import/ignore': ['node_modules'],
+    },
+    rules: { 'import/named': 'error', 'no-unused-vars': ['error', { ignoreRestSiblings: true }] },
+  },
+  {
+    files: ['{app,components,src}/**/*.js'],
+    ignores: ['**/*.test.js'],
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'],
+      'no-restricted-syntax': ['error', ...PHONE_TRAPS, STRAY_WORKLET],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'react-native',
+              importNames: ['Modal', 'Alert'],
+              message: 'Use the overlay host: iOS will not stack modals, and the web has no Alert.',
+            },
+          ],
+          patterns: [{ group: ['@react-navigation/*'], message: 'Import it from expo-router.' }],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/components/worklets.js'],
+    rules: { 'no-restricted-syntax': ['error', ...PHONE_TRAPS], 'no-use-before-define': 'error' },
+  },
+  {
+    files: ['src/engine/**/*.js'],
+    ignores: ['**/*.test.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^[^.]', message: 'The engine imports only its own files.' }] },
+      ],
+    },
+  },
+  { files: ['**/*.test.js', 'test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['*.js', '{bench,e2e,scripts,test}/**', '**/*.test.js'],
+    languageOptions: { globals: globals.node },
+  },
+]);

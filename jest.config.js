@@ -1,0 +1,25 @@
+const UNTRANSPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'd3-',
+].join('|');
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{components,src,test}/**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`, '/@react-native/babel-preset/'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+});
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  // The first render of the app transpiles React Native when the cache is cold.
+  testTimeout: 120_000,
+};
