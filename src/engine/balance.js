@@ -1,0 +1,54 @@
+import { COMPARTMENTS, POSITION } from './compartments.js';
+
+// All in hundredths.
+export const BAND = { low: 55, high: 65 };
+export const TORQUE_LIMIT = 45;
+const HEIGHT_FALLOFF = 30;
+const LEVER_FALLOFF = 60;
+
+/** n ÷ d to the nearest whole number, halves up, with no floating-point error. */
+export const roundedRatio = (n, d) => Math.floor((2 * n + d) / (2 * d));
+
+// Rounding must not carry a figure across the edge of the state shown beside it.
+function shownHeight(rounded, heightState) {
+  if (heightState === 'low') return Math.min(rounded, BAND.low - 1);
+  if (heightState === 'high') return Math.max(rounded, BAND.high + 1);
+  return rounded;
+}
+
+/**
+ * The figures for a load, or null when it weighs nothing.
+ * `points` is the exact score × 3 × total: it ranks loads of equal mass without rounding.
+ */
+export function balanceOf(gramsByCompartment) {
+  let total = 0;
+  let heightMoment = 0;
+  let leverMoment = 0;
+  for (const compartment of COMPARTMENTS) {
+    const grams = gramsByCompartment[compartment] ?? 0;
+    total += grams;
+    heightMoment += grams * POSITION[compartment].height;
+    leverMoment += grams * POSITION[compartment].lever;
+  }
+  if (total === 0) return null;
+
+  const below = BAND.low * total - heightMoment;
+  const above = heightMoment - BAND.high * total;
+  const heightState = below > 0 ? 'low' : above > 0 ? 'high' : 'inBand';
+  const heightPoints = 6 * Math.max(0, HEIGHT_FALLOFF * total - Math.max(0, below, above));
+  const leverPoints = 2 * Math.max(0, LEVER_FALLOFF * total - leverMoment);
+  const warning = leverMoment > TORQUE_LIMIT * total;
+
+  return {
+    total,
+    score: roundedRatio(heightPoints + leverPoints, 3 * total),
+    points: heightPoints + leverPoints,
+    heightPoints,
+    leverPoints,
+    heightState,
+    warning,
+    cogPercent: shownHeight(roundedRatio(heightMoment, total), heightState),
+    torqueHundredths: Math.max(roundedRatio(leverMoment, total), warning ? TORQUE_LIMIT + 1 : 0),
+    center: { height: heightMoment / total, lever: leverMoment / total },
+  };
+}

@@ -1,0 +1,18 @@
+import { roundedRatio } from './balance.js';
+import { massOf } from './load.js';
+
+export const isPacked = (line) => line.entry.status === 'packed';
+
+export function progressOf(lines) {
+  const packed = lines.filter(isPacked);
+  const total = massOf(lines);
+  const remaining = total - massOf(packed);
+  const percent = total && roundedRatio(100 * (total - remaining), total);
+  return {
+    total,
+    remaining,
+    percent: remaining > 0 ? Math.min(percent, 99) : percent,
+    packedCount: packed.length,
+    count: lines.length,
+  };
+}

@@ -1,0 +1,31 @@
+import { roundedRatio } from './balance.js';
+import { POSITION } from './compartments.js';
+import { heaviestFirst, massAt } from './load.js';
+
+export const MOST_POINTS = { height: 60, leverage: 40 };
+
+const NAMED_LINES = 3;
+
+/** The shown score in two parts that always add up to it. */
+export function scoreParts(balance) {
+  const height = roundedRatio(balance.heightPoints, 3 * balance.total);
+  return { height, leverage: balance.score - height };
+}
+
+/** The lines with the largest mass × lever, each with its percentage of the whole pull. */
+export function hardestPulls(lines, stage) {
+  const pulls = lines
+    .map((line) => ({ line, pull: massAt(line, stage) * POSITION[line.entry.compartment].lever }))
+    .filter(({ pull }) => pull > 0)
+    .sort((a, b) => b.pull - a.pull || heaviestFirst(a.line, b.line));
+  const whole = pulls.reduce((sum, { pull }) => sum + pull, 0);
+  return pulls
+    .slice(0, NAMED_LINES)
+    .map(({ line, pull }) => ({ line, percent: roundedRatio(100 * pull, whole) }));
+}
+
+export const heaviestOuterLines = (lines) =>
+  lines
+    .filter((line) => line.entry.compartment === 'FrontOuter' && line.mass > 0)
+    .sort(heaviestFirst)
+    .slice(0, NAMED_LINES);
