@@ -1,0 +1,56 @@
+import fc from 'fast-check';
+import { DEFAULT_SETTINGS } from '@/src/store/schema';
+import { anyLines, forAll, linesFor } from '@/test/lines';
+import { progressOf } from './checklist.js';
+import { massOf } from './load.js';
+import { TEMPLATES, templateLines } from './templates/index.js';
+import { categoryShares, summaryOf } from './weights.js';
+
+test.each([
+  [4500, 'Ultralight'],
+  [4501, 'Lightweight'],
+  [9000, 'Lightweight'],
+  [9001, 'StandardExpedition'],
+])('a base weight of %i g is %s, whatever the consumables', (grams, weightClass) => {
+  const lines = linesFor([{ grams }, { grams: 700, quantity: 3, consumable: true }]);
+  expect(summaryOf(lines, DEFAULT_SETTINGS)).toMatchObject({
+    base: grams,
+    consumable: 2100,
+    total: grams + 2100,
+    weightClass,
+  });
+});
+
+test('percentages add up to 100, each within a point of its share', () => {
+  forAll(anyLines, (lines) => {
+    const total = massOf(lines);
+    fc.pre(total > 0);
+    const shares = categoryShares(lines);
+    expect(shares.reduce((sum, { percent }) => sum + percent, 0)).toBe(100);
+    for (const { grams, percent } of shares)
+      expect(Math.abs(percent - (100 * grams) / total)).toBeLessThan(1);
+  });
+});
+
+test.each([
+  [700, 300, 70],
+  [9999, 1, 99],
+  [1000, 0, 100],
+  [0, 0, 0],
+])('%i g packed and %i g ready is %i%%', (packed, ready, percent) => {
+  const lines = linesFor([{ grams: packed, status: 'packed' }, { grams: ready }]);
+  expect(progressOf(lines)).toMatchObject({ remaining: ready, percent, packedCount: 1, count: 2 });
+});
+
+test.each([
+  ['alpine-traverse', 'StandardExpedition'],
+  ['woodland-trail', 'Lightweight'],
+  ['fast-and-light-solo', 'Ultralight'],
+])('the %s template is a well-packed %s list', (key, weightClass) => {
+  const lines = templateLines(TEMPLATES.find((template) => template.key === key));
+  const summary = summaryOf(lines, DEFAULT_SETTINGS);
+  expect(summary.weightClass).toBe(weightClass);
+  expect(summary.score).toBeGreaterThanOrEqual(70);
+  expect(lines.length).toBeGreaterThanOrEqual(20);
+  expect(lines.length).toBeLessThanOrEqual(35);
+});

@@ -1,0 +1,2 @@
+// Browsers withhold crypto.randomUUID on plain http.
+export { v4 as newId } from 'uuid';

@@ -1,0 +1,2 @@
+// On a phone nothing else writes to the app's storage.
+export const onOutsideChange = () => () => {};

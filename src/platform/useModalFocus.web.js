@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+
+/** Takes the focus into a sheet and back out afterwards, and gives the sheet the Escape key. */
+export function useModalFocus(titleRef, onDismiss) {
+  const [opener] = useState(() => document.activeElement);
+
+  useEffect(() => {
+    const title = titleRef.current;
+    if (!title.closest('[aria-modal]').contains(document.activeElement)) {
+      title.tabIndex = -1;
+      title.style.outline = 'none';
+      title.focus({ preventScroll: true });
+    }
+    return () => opener.focus({ preventScroll: true });
+  }, [titleRef, opener]);
+
+  useEffect(() => {
+    const dismissOnEscape = (event) => event.key === 'Escape' && onDismiss();
+    // Capturing, since a text field stops its key events.
+    document.addEventListener('keydown', dismissOnEscape, true);
+    return () => document.removeEventListener('keydown', dismissOnEscape, true);
+  }, [onDismiss]);
+}

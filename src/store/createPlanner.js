@@ -1,0 +1,9 @@
+import { createActions } from './actions';
+import { createMoveHistory } from './moveHistory';
+import { createPersistence } from './persistence';
+
+export function createPlanner({ storage, newId, now }) {
+  const { commit, ...persistence } = createPersistence(storage);
+  const { placeEntries, ...actions } = createActions(commit, { id: newId, now });
+  return { ...persistence, ...actions, ...createMoveHistory(placeEntries) };
+}

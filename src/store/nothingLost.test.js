@@ -1,0 +1,140 @@
+import fc from 'fast-check';
+import { COMPARTMENTS } from '@/src/engine/compartments';
+import { memoryStorage, NEW_ITEM, openPlanner } from '@/test/memoryStorage';
+import { ADDING_ORDER, EMPTY_RECORDS } from './keys';
+import { parseStored } from './parseStored';
+
+// The model: storage holds the last change that was reported saved. Until the next one is, a key may
+// instead hold what a change attempted since then wrote to it, and nothing else.
+
+const ACTIONS = {
+  createItem: (planner, { pack }, n) => planner.createItem({ ...NEW_ITEM, grams: n }, pack),
+  updateItem: (planner, { item }, n) => planner.updateItem(item, { grams: n }),
+  deleteItem: (planner, { item }) => planner.deleteItem(item),
+  createPack: (planner, _ids, n) =>
+    planner.createPack({ name: `Pack ${n}`, templateKey: n % 3 ? null : 'fast-and-light-solo' }),
+  updatePack: (planner, { pack }, n) => planner.updatePack(pack, { goalBaseGrams: 100 + n }),
+  duplicatePack: (planner, { pack }) => planner.duplicatePack(pack),
+  deletePack: (planner, { pack }) => planner.deletePack(pack),
+  addToPack: (planner, { pack, item }) => planner.addToPack(pack, [item]),
+  removeEntry: (planner, { entry }) => planner.removeEntry(entry),
+  move: (planner, { entry }, n) =>
+    planner.move([{ line: { entry: { id: entry } }, to: COMPARTMENTS[n % 4] }]),
+  setPacked: (planner, { entry }, n) => planner.setPacked(entry, n % 2 === 0),
+  setQuantity: (planner, { entry }, n) => planner.setQuantity(entry, 1 + (n % 20)),
+  resetChecklist: (planner, { pack }) => planner.resetChecklist(pack),
+  updateSettings: (planner, _ids, n) => planner.updateSettings({ ultralightMaxGrams: 1 + n }),
+  deleteAllData: (planner, _ids, n) =>
+    n % 3 ? planner.createItem(NEW_ITEM) : planner.deleteAllData(),
+};
+
+const anyStep = fc.record({
+  action: fc.constantFrom(...Object.keys(ACTIONS)),
+  n: fc.nat(999),
+  then: fc.constantFrom('wait', 'wait', 'hurry', 'hurry', 'hurry', 'kill'),
+});
+const anyFaults = fc.infiniteStream(fc.constantFrom('ok', 'ok', 'ok', 'ok', 'stall', 'fail'));
+
+const turn = () => new Promise((resolve) => setImmediate(resolve));
+const readBack = (texts) =>
+  parseStored(Object.fromEntries(ADDING_ORDER.map((key) => [key, texts[key] ?? null])));
+
+/** One run of the app, from launch to kill. `violations` collects what a restart would have found wrong. */
+async function launch(texts, faults, cachesFailedWrites, violations, tally) {
+  const storage = memoryStorage(texts);
+  const planner = await openPlanner(storage);
+  let candidates = [planner.records()];
+  let isKilled = false;
+  let failuresSinceSaved = 0;
+  let cache = {};
+
+  storage.beforeWrite = async (key, text) => {
+    const fault = faults.next().value;
+    if (fault === 'stall') await turn();
+    if (isKilled) await new Promise(() => {});
+    if (fault === 'fail') {
+      failuresSinceSaved += 1;
+      // As on iOS, where the next write that succeeds takes the failed value with it.
+      if (cachesFailedWrites) cache[key] = text;
+      throw new Error('Write failed');
+    }
+    Object.assign(storage.texts, cache);
+    cache = {};
+  };
+
+  storage.afterWrite = () => {
+    tally.writes += 1;
+    const { records, damagedKeys } = readBack(storage.texts);
+    const lostKeys = ADDING_ORDER.filter(
+      (key) =>
+        !candidates.some((state) => JSON.stringify(state[key]) === JSON.stringify(records[key])),
+    );
+    violations.push(
+      ...damagedKeys.map((key) => `${key} is invalid`),
+      ...lostKeys.map((key) => `${key} lost saved data`),
+    );
+  };
+
+  function act({ action, n }) {
+    const { gearItems, packs, packEntries } = planner.records();
+    const pick = (list) => list[n % list.length]?.id;
+    const saving = ACTIONS[action](
+      planner,
+      { item: pick(gearItems), pack: pick(packs), entry: pick(packEntries) },
+      n,
+    );
+    const attempted = planner.records();
+    candidates.push(attempted);
+    tally.actions += 1;
+    return saving.then((isSaved) => {
+      if (!isSaved) return;
+      candidates = candidates.slice(candidates.indexOf(attempted));
+      failuresSinceSaved = 0;
+    });
+  }
+
+  function expectAgreement() {
+    expect(planner.records()).toEqual(candidates[0]);
+    // After a second failure the restore itself may be outstanding, until the next change.
+    if (failuresSinceSaved > 1) return;
+    tally.rollbacks += failuresSinceSaved;
+    expect(readBack(storage.texts).records).toEqual(planner.records());
+  }
+
+  function kill() {
+    isKilled = true;
+    return Object.fromEntries(Object.entries(storage.texts).filter(([, text]) => text !== null));
+  }
+
+  return { planner, act, expectAgreement, kill };
+}
+
+test('nothing saved is lost when storage fails, stalls or is killed at any write', async () => {
+  const tally = { actions: 0, writes: 0, rollbacks: 0 };
+
+  async function survives(steps, faults, cachesFailedWrites) {
+    const violations = [];
+    let app = await launch({}, faults, cachesFailedWrites, violations, tally);
+    expect(app.planner.records()).toEqual(EMPTY_RECORDS);
+    for (const step of steps) {
+      const settled = app.act(step);
+      if (step.then === 'wait') {
+        await settled;
+        app.expectAgreement();
+      }
+      if (step.then === 'kill') {
+        await turn();
+        app = await launch(app.kill(), faults, cachesFailedWrites, violations, tally);
+        expect(app.planner.problem()).toBeNull();
+      }
+    }
+    app.kill();
+    expect(violations).toEqual([]);
+  }
+
+  const anySteps = fc.array(anyStep, { minLength: 40, maxLength: 60 });
+  await fc.assert(fc.asyncProperty(anySteps, anyFaults, fc.boolean(), survives), { numRuns: 150 });
+  expect(tally.actions).toBeGreaterThan(6000);
+  expect(tally.writes).toBeGreaterThan(3000);
+  expect(tally.rollbacks).toBeGreaterThan(100);
+});

@@ -1,0 +1,58 @@
+import { createPlanner } from '@/src/store/createPlanner';
+import { asTexts } from './records';
+
+/** Storage in a plain object. `beforeWrite` and `beforeRead` may be replaced to stall or reject. */
+export function memoryStorage(records = {}) {
+  async function put(key, text) {
+    await storage.beforeWrite(key, text);
+    storage.written.push(key);
+    if (text === null) delete storage.texts[key];
+    else storage.texts[key] = text;
+    storage.afterWrite();
+  }
+  const storage = {
+    texts: asTexts(records),
+    written: [],
+    beforeRead() {},
+    beforeWrite() {},
+    afterWrite() {},
+    async getItem(key) {
+      await storage.beforeRead(key);
+      return storage.texts[key] ?? null;
+    },
+    getAllKeys: async () => Object.keys(storage.texts),
+    setItem: put,
+    removeItem: (key) => put(key, null),
+    multiRemove: (keys) => Promise.all(keys.map(storage.removeItem)),
+  };
+  return storage;
+}
+
+export const refusing = (shouldRefuse) => (key, text) => {
+  if (shouldRefuse(key, text)) throw new Error('Storage refused');
+};
+
+let lastId = 0;
+
+export async function openPlanner(storage) {
+  const planner = createPlanner({
+    storage,
+    newId: () => `id${++lastId}`,
+    now: () => '2027-02-03T04:05:06.000Z',
+  });
+  await planner.open();
+  return {
+    ...planner,
+    records: () => planner.state.getState().records,
+    problem: () => planner.state.getState().problem,
+  };
+}
+
+export const NEW_ITEM = {
+  name: 'Stove',
+  grams: 80,
+  category: 'KitchenWater',
+  consumable: false,
+  notes: '',
+  defaultCompartment: 'FrontOuter',
+};
