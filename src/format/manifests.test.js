@@ -1,0 +1,67 @@
+import Papa from 'papaparse';
+import { DEFAULT_SETTINGS } from '@/src/store/schema';
+import { linesFor } from '@/test/lines';
+import { manifestFileName } from './fileName';
+import { manifestCsv } from './manifestCsv';
+import { manifestText } from './manifestText';
+
+const csvOf = (piece) => manifestCsv(linesFor([{ grams: 1200, ...piece }]));
+const readBack = (piece) => Papa.parse(csvOf(piece), { header: true }).data[0];
+
+test('CSV has the header, display names, bare numbers and quotes where needed', () => {
+  expect(
+    csvOf({ name: 'Stove, titanium', category: 'KitchenWater', quantity: 2, status: 'packed' }),
+  ).toBe(
+    'name,category,compartment,quantity,grams_each,grams_total,consumable,status,notes\r\n' +
+      '"Stove, titanium",Kitchen & Water,Spine Core,2,1200,2400,false,packed,',
+  );
+});
+
+test('quotes, accents and a two-line note come back unchanged, after a byte-order mark', () => {
+  const piece = { name: 'Tarp, 8" é', notes: 'Silnylon\n"20D", green' };
+  expect(csvOf(piece)[0]).toBe('\ufeff');
+  expect(readBack(piece)).toMatchObject(piece);
+});
+
+test.each(['=1+1', '+1', '-5 °C bag', '@home', '\tx', '\rx', '=A1\nsecond line'])(
+  '%j stays text in a spreadsheet',
+  (text) => {
+    expect(readBack({ name: text, notes: text })).toMatchObject({
+      name: `'${text}`,
+      notes: `'${text}`,
+    });
+  },
+);
+
+test('plain text has the totals, then a line an item by compartment', () => {
+  const lines = linesFor([
+    { name: 'Lamp', grams: 90, compartment: 'TopPocket' },
+    { name: 'Food', grams: 700, quantity: 3, consumable: true },
+    { name: 'Tent', grams: 1200 },
+  ]);
+  expect(manifestText({ pack: { name: 'Weekend' }, lines, settings: DEFAULT_SETTINGS }))
+    .toBe(`Weekend
+Total: 3,390 g
+Base weight: 1,290 g
+Class: Ultralight
+Balance score: 93%
+
+Spine Core: 3,300 g
+- Food ×3: 2,100 g (consumable)
+- Tent: 1,200 g
+
+Top Pocket: 90 g
+- Lamp: 90 g
+`);
+});
+
+test.each([
+  ['A/B, C', 'a-b-c'],
+  ['../GR20 2027', 'gr20-2027'],
+  ['Écrins été', 'écrins-été'],
+  ['富士山 登山', '富士山-登山'],
+  ['हिमालय', 'हिमालय'],
+  ['⛰️ !?', 'pack'],
+])('the pack %j is shared as %s', (name, slug) =>
+  expect(manifestFileName(name, 'csv')).toBe(`${slug}-manifest.csv`),
+);

@@ -1,0 +1,60 @@
+import { isPacked } from '@/src/engine/checklist';
+import { BAND_TEXT, formatGain, formatTorque } from './figures';
+import { CATEGORY_NAME, COMPARTMENT_NAME, TORQUE_WARNING } from './labels';
+import { formatCount, formatGrams } from './units';
+
+const HEIGHT_STATE = { low: 'below', inBand: 'inside', high: 'above' };
+
+export const joinParts = (parts, separator = ', ') => parts.filter(Boolean).join(separator);
+
+export const nameWithQuantity = ({ entry, item }) =>
+  entry.quantity > 1 ? `${item.name} ×${entry.quantity}` : item.name;
+
+export const describeHeight = ({ cogPercent, heightState }) =>
+  `${cogPercent}% of the pack’s height, ${HEIGHT_STATE[heightState]} the ${BAND_TEXT} band`;
+
+export function describeBalance(balance) {
+  if (!balance) return 'No weight in the pack.';
+  const figures = `Center of gravity at ${describeHeight(balance)}. Torque ${formatTorque(balance.torqueHundredths)}.`;
+  return joinParts(
+    [`Score ${balance.score}%.`, figures, balance.warning && `${TORQUE_WARNING}.`],
+    ' ',
+  );
+}
+
+export const describeLine = (line) =>
+  joinParts([
+    nameWithQuantity(line),
+    formatGrams(line.mass),
+    CATEGORY_NAME[line.item.category],
+    `in ${COMPARTMENT_NAME[line.entry.compartment]}`,
+    line.item.consumable && 'consumable',
+    line.entry.pinned && 'kept here',
+    isPacked(line) && 'packed',
+  ]);
+
+export const describePreview = ({ here, gain, poorFit }) =>
+  here ? 'here' : joinParts([`score ${formatGain(gain)}`, poorFit && 'poor fit']);
+
+export function describeScoreChange(before, after) {
+  if (!before || !after) return '';
+  return before.score === after.score
+    ? `Score stays ${after.score}%`
+    : `Score ${before.score}% to ${after.score}%`;
+}
+
+export const describeMove = ({ line, to }) => `${line.item.name} to ${COMPARTMENT_NAME[to]}`;
+
+export const describeMoved = (moves) =>
+  moves.length === 1
+    ? `${moves[0].line.item.name} moved to ${COMPARTMENT_NAME[moves[0].to]}`
+    : `${formatCount(moves.length, 'item')} moved`;
+
+/** Names only the changes that earned the move its points. */
+export function reasonFor({ before, after }) {
+  const closer = after.leverPoints > before.leverPoints;
+  if (after.heightPoints <= before.heightPoints) return 'Closer to your back';
+  const rises = after.center.height > before.center.height;
+  if (closer) return rises ? 'Higher and closer' : 'Lower and closer';
+  return rises ? 'Lifts a low load' : 'Lowers a high load';
+}

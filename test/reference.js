@@ -1,0 +1,14 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+// REFERENCE_DATA may name a folder of real packs and their figures, which are not ours to ship.
+const folder = process.env.REFERENCE_DATA;
+const read = (...path) => JSON.parse(readFileSync(join(folder, ...path), 'utf8'));
+const expected = folder ? read('expected.json') : { packs: [], loads: [] };
+
+export const referenceLoads = expected.loads;
+
+export const referencePacks = expected.packs.map((pack) => ({
+  ...pack,
+  ...read('packs', pack.file),
+}));
