@@ -1,0 +1,57 @@
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { RADIUS, themedStyles } from './theme';
+
+const TONE = {
+  primary: 'onAccent',
+  outline: 'ink',
+  danger: 'bad',
+  quiet: 'ink',
+  bar: 'onBar',
+  barPrimary: 'onAccent',
+};
+
+/** Shows `title`, `icon` or both. `label` is what a screen reader says, where the title is not enough. */
+export function Button({ kind = 'outline', title, icon, label = title, style, ...props }) {
+  const styles = useStyles();
+  const isOnBar = kind === 'bar' || kind === 'barPrimary';
+  return (
+    <Tappable
+      label={label}
+      style={[styles.button, title && styles.padded, styles[kind], style]}
+      {...props}
+    >
+      {icon && <Icon name={icon} tone={TONE[kind]} />}
+      {title && (
+        <Text variant={isOnBar ? 'barButton' : 'figure'} tone={TONE[kind]} style={styles.title}>
+          {title}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: RADIUS,
+  },
+  padded: { paddingHorizontal: 12, paddingVertical: 4 },
+  title: { flexShrink: 1, textAlign: 'center' },
+  primary: { backgroundColor: colors.accent },
+  outline: { borderWidth: 1, borderColor: colors.edge, backgroundColor: colors.surface },
+  danger: { borderWidth: 1, borderColor: colors.bad, backgroundColor: colors.surface },
+  bar: { paddingHorizontal: 8 },
+  // The border keeps the full target while the fill sits inside the bar.
+  barPrimary: {
+    backgroundColor: colors.accent,
+    borderWidth: 4,
+    borderColor: colors.bar,
+    borderRadius: RADIUS + 4,
+    paddingVertical: 0,
+  },
+}));

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { themedStyles } from './theme';
+
+export function Meter({ label, percent }) {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: { height: 8, backgroundColor: colors.ground },
+  fill: { height: '100%', backgroundColor: colors.accent },
+}));

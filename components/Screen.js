@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardStickyView } from '@/src/platform/keyboard';
+import { Button } from './Button';
+import { Text } from './Text';
+import { HEADER_HEIGHT, MARGIN, themedStyles } from './theme';
+
+export function Screen({ title, onBack, actions, footer, isAboveTabs, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomInset = isAboveTabs ? 0 : insets.bottom;
+  return (
+    <View role="main" style={[styles.screen, !footer && { paddingBottom: bottomInset }]}>
+      <View style={[styles.header, { paddingTop: insets.top, height: insets.top + HEADER_HEIGHT }]}>
+        {onBack && <Button kind="bar" icon="back" label="Back" onPress={onBack} />}
+        <Text
+          variant="barTitle"
+          tone="onBar"
+          role="heading"
+          aria-level={1}
+          numberOfLines={1}
+          style={[styles.title, !onBack && styles.firstInHeader]}
+        >
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          style={[styles.footer, { paddingBottom: 10 + bottomInset }]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: 6,
+    backgroundColor: colors.bar,
+  },
+  title: { flex: 1 },
+  firstInHeader: { paddingLeft: MARGIN },
+  footer: {
+    paddingTop: 10,
+    paddingHorizontal: MARGIN,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { announceStatus } from '@/src/platform/announce';
+import { Button } from './Button';
+import { layout, Row } from './Row';
+import { Text } from './Text';
+
+export function Stepper({ label, value, min, max, onChange }) {
+  const name = label.toLowerCase();
+
+  function step(by) {
+    onChange(value + by);
+    announceStatus(`${label} ${value + by}`);
+  }
+
+  return (
+    <Row>
+      <Text variant="strong" style={layout.fill}>
+        {label}
+      </Text>
+      <Button
+        icon="minus"
+        label={`Decrease ${name}`}
+        disabled={value <= min}
+        onPress={() => step(-1)}
+      />
+      <Text variant="title" role="status" style={styles.value}>
+        {value}
+      </Text>
+      <Button
+        icon="plus"
+        label={`Increase ${name}`}
+        disabled={value >= max}
+        onPress={() => step(1)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ value: { minWidth: 36, textAlign: 'center' } });

@@ -1,0 +1,34 @@
+import { Text as NativeText } from 'react-native';
+import { themedStyles } from './theme';
+import { typeStyles, VARIANTS } from './typography';
+
+const TONES = [
+  'ink',
+  'muted',
+  'onBar',
+  'onAccent',
+  'accentText',
+  'surface',
+  'good',
+  'bad',
+  'preview',
+];
+
+export function Text({ variant = 'body', tone = 'ink', style, ...props }) {
+  const tones = useTones();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={VARIANTS[variant].maxScale}
+      style={[typeStyles[variant], tones[tone], style]}
+      {...props}
+    />
+  );
+}
+
+export const Heading = (props) => (
+  <Text variant="figure" role="heading" aria-level={2} {...props} />
+);
+
+const useTones = themedStyles((colors) =>
+  Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),
+);

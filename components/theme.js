@@ -1,0 +1,82 @@
+import { createContext, use } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+
+const light = {
+  bar: '#1C2227',
+  onBar: '#FFFFFF',
+  ground: '#E9EDF0',
+  surface: '#FFFFFF',
+  line: '#CBD3D9',
+  edge: '#76838D',
+  ink: '#161B1F',
+  muted: '#4C5862',
+  accent: '#FF7A29',
+  onAccent: '#161B1F',
+  accentText: '#A63C00',
+  accentWash: '#FFEBDD',
+  shade: '#FF7A29',
+  good: '#0D6B48',
+  goodWash: '#CDEEDD',
+  bad: '#B3261E',
+  badWash: '#F6C9C5',
+  preview: '#0B5CC4',
+  previewWash: '#DCEAFD',
+  scrim: 'rgba(11, 14, 16, 0.55)',
+  series: ['#0B74B8', '#7A4CC2', '#D9570A', '#14805A', '#9A7400'],
+};
+
+const dark = {
+  ...light,
+  bar: '#0B0E10',
+  ground: '#121619',
+  surface: '#1E2429',
+  line: '#363F47',
+  edge: '#7D8A94',
+  ink: '#EEF2F4',
+  muted: '#A9B4BC',
+  accent: '#FF8A42',
+  accentText: '#FFA166',
+  accentWash: '#3A2618',
+  shade: '#B84A08',
+  good: '#63D6A4',
+  goodWash: '#17402F',
+  bad: '#FF9A8F',
+  badWash: '#6A2C27',
+  preview: '#86BBFF',
+  previewWash: '#182E4A',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+  series: ['#5DB7F0', '#B79AF0', '#FF8A42', '#4CCB97', '#E3C044'],
+};
+
+export const PALETTES = { light, dark };
+
+export const RADIUS = 4;
+export const MARGIN = 16;
+export const TOUCH_SIZE = 44;
+export const HEADER_HEIGHT = 52;
+export const FOOTER_HEIGHT = 65;
+export const TAB_BAR_HEIGHT = 54;
+export const MAX_PAGE_WIDTH = 560;
+export const GLIDE_MS = 260;
+
+const SchemeContext = createContext('light');
+
+export function ThemeProvider({ children }) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <SchemeContext value={scheme}>{children}</SchemeContext>;
+}
+
+export const useColors = () => PALETTES[use(SchemeContext)];
+
+/** Turns styles written from the colours into a hook that gives the current theme's. */
+export function themedStyles(stylesFor) {
+  const sheets = {};
+  return function useStyles() {
+    return sheetFor(use(SchemeContext));
+  };
+
+  function sheetFor(scheme) {
+    sheets[scheme] ??= StyleSheet.create(stylesFor(PALETTES[scheme]));
+    return sheets[scheme];
+  }
+}

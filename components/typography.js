@@ -1,0 +1,56 @@
+import { Barlow_500Medium } from '@expo-google-fonts/barlow/500Medium';
+import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
+import { BarlowSemiCondensed_600SemiBold } from '@expo-google-fonts/barlow-semi-condensed/600SemiBold';
+import { StyleSheet } from 'react-native';
+import { textSize, useSystemFontScale } from '@/src/platform/textSize';
+
+export const FONTS = { Barlow_500Medium, Barlow_600SemiBold, BarlowSemiCondensed_600SemiBold };
+
+const [TEXT, STRONG, NARROW] = Object.keys(FONTS);
+
+const FULL_SCALE = 2;
+const BAR_SCALE = 1.3;
+const NO_SCALE = 1;
+
+const variant = (family, size, lineHeight, maxScale = FULL_SCALE) => ({
+  family,
+  size,
+  lineHeight,
+  maxScale,
+});
+
+export const VARIANTS = {
+  title: variant(NARROW, 21, 26),
+  figure: variant(NARROW, 17, 21),
+  body: variant(TEXT, 16, 22),
+  strong: variant(STRONG, 16, 21),
+  small: variant(TEXT, 14, 18),
+  tag: variant(NARROW, 15, 18),
+  barTitle: variant(NARROW, 21, 26, BAR_SCALE),
+  barButton: variant(NARROW, 17, 21, BAR_SCALE),
+  barLabel: variant(NARROW, 14, 17, BAR_SCALE),
+  drawnDisplay: variant(NARROW, 30, 32, NO_SCALE),
+  drawnFigure: variant(NARROW, 15, 16, NO_SCALE),
+  drawnLabel: variant(NARROW, 13, 14, NO_SCALE),
+};
+
+export const typeStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(VARIANTS).map(([name, { family, size, lineHeight, maxScale }]) => [
+      name,
+      {
+        fontFamily: family,
+        fontSize: textSize(size, maxScale),
+        lineHeight: textSize(lineHeight, maxScale),
+      },
+    ]),
+  ),
+);
+
+/** How much taller text is than drawn, for rows of fixed height. */
+export const useFontScale = () => Math.min(Math.max(useSystemFontScale(), 1), FULL_SCALE);
+
+export const LARGE_TEXT_SCALE = 1.2;
+
+/** Whether text has outgrown the layouts that set things side by side. */
+export const useIsLargeText = () => useFontScale() > LARGE_TEXT_SCALE;
