@@ -1,0 +1,1 @@
+export { AddGearPage as default } from '@/src/pages/gear/AddGearPage';

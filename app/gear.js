@@ -1,0 +1,1 @@
+export { GearPage as default } from '@/src/pages/gear/GearPage';

@@ -1,0 +1,1 @@
+export { PacksPage as default } from '@/src/pages/packs/PacksPage';

@@ -1,0 +1,1 @@
+export { EditItemPage as default } from '@/src/pages/gear/EditItemPage';

@@ -1,0 +1,1 @@
+export { NewItemPage as default } from '@/src/pages/gear/NewItemPage';

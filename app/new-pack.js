@@ -1,0 +1,1 @@
+export { NewPackPage as default } from '@/src/pages/packs/NewPackPage';

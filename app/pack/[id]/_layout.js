@@ -1,0 +1,1 @@
+export { PackLayout as default } from '@/src/pages/pack/PackLayout';

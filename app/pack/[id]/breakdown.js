@@ -1,0 +1,1 @@
+export { BreakdownPage as default } from '@/src/pages/pack/BreakdownPage';

@@ -1,0 +1,1 @@
+export { ChecklistPage as default } from '@/src/pages/pack/ChecklistPage';

@@ -1,0 +1,57 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Input } from '@/components/Field';
+import { useListRowHeight } from '@/components/ListRow';
+import { layout } from '@/components/Row';
+import { RowList } from '@/components/RowList';
+import { FOOTER_HEIGHT, MARGIN } from '@/components/theme';
+import { indexGear, searchGear } from '@/src/format/search';
+import { KeyboardAvoidingView } from '@/src/platform/keyboard';
+
+/** The registry with its search field. `renderItem` gives each item's ListRow. */
+export function GearList({ items, renderItem }) {
+  const [query, setQuery] = useState('');
+  const height = useListRowHeight();
+  const index = useMemo(() => indexGear(items), [items]);
+  const rows = searchGear(index, query).map((item) => ({ key: item.id, height, item }));
+
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon="tag"
+        title="Your gear list is empty"
+        message="Weigh each thing once, then use it in any pack."
+      />
+    );
+  }
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={FOOTER_HEIGHT}
+      style={layout.fill}
+    >
+      <View style={styles.search}>
+        <Input
+          label="Search gear"
+          placeholder="Search names and notes"
+          value={query}
+          onChangeText={setQuery}
+          autoCorrect={false}
+          autoCapitalize="none"
+          enterKeyHint="search"
+        />
+      </View>
+      {rows.length > 0 ? (
+        <RowList rows={rows} renderRow={({ item }) => renderItem(item)} />
+      ) : (
+        <EmptyState title="No gear matches" message="Try fewer letters, or another word.">
+          <Button title="Clear search" onPress={() => setQuery('')} />
+        </EmptyState>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: MARGIN, paddingVertical: 10 } });

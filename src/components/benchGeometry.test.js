@@ -1,0 +1,102 @@
+import fc from 'fast-check';
+import { balanceOf } from '@/src/engine/balance';
+import { byCompartment, COMPARTMENTS, POSITION } from '@/src/engine/compartments';
+import { anyLines, forAll, linesFor } from '@/test/lines';
+import { generatedGear } from '@/test/records';
+import { benchLayout } from './benchLayout';
+import { chipGrid, chipsBetween, lineAt } from './chips/chipGrid';
+import { cutawayGeometry } from './cutaway/geometry';
+import { labelPlaces, markerBoxes, overlap } from './cutaway/labelPlaces';
+import { dropTargets } from './drag/dropTargets';
+import { targetAt } from './worklets';
+
+// The space between header and tabs on 360 × 568, 360 × 640, 390 × 844 and 430 × 932 screens.
+const SPACES = [
+  [360, 462],
+  [360, 534],
+  [390, 657],
+  [430, 733],
+];
+const layoutFor = ([width, height], fontScale = 1) =>
+  benchLayout({ width, height, fontScale, hasConversions: true });
+const GEOMETRIES = SPACES.map((space) => cutawayGeometry(layoutFor(space).cutaway));
+
+test.each(SPACES)('%i × %i keeps two rows of chips and thumb-sized zones', (...space) => {
+  const { viewportHeight, grid, cutaway, isStacked } = layoutFor(space);
+  expect(isStacked).toBe(false);
+  expect(viewportHeight).toBeGreaterThanOrEqual(grid.headingHeight + 2 * grid.chipHeight);
+  for (const zone of Object.values(cutawayGeometry(cutaway).zones))
+    expect(Math.min(zone.width, zone.height)).toBeGreaterThanOrEqual(44);
+});
+
+test('each zone holds its own point, and no other', () => {
+  for (const { zones, pointOf } of GEOMETRIES) {
+    for (const compartment of COMPARTMENTS) {
+      const point = { ...pointOf(POSITION[compartment]), width: 0, height: 0 };
+      expect(COMPARTMENTS.filter((other) => overlap(zones[other], point))).toEqual([compartment]);
+    }
+  }
+});
+
+test('no label is under the marker or its arm, wherever they land', () => {
+  const anyLoad = fc.record(byCompartment(() => fc.oneof(fc.constant(0), fc.nat(100))));
+  const staysClear = (geometry, load) => {
+    const center = balanceOf(load)?.center;
+    const places = labelPlaces(geometry, center);
+    const covered = COMPARTMENTS.filter((key) =>
+      markerBoxes(geometry, center).some((box) => overlap(box, places[key].label)),
+    );
+    expect(covered).toEqual([]);
+  };
+  fc.assert(fc.property(fc.constantFrom(...GEOMETRIES), anyLoad, staysClear), { numRuns: 3000 });
+});
+
+test('every chip is found where it is drawn, in one column or two', () => {
+  forAll(anyLines, fc.constantFrom(1, 2), (lines, fontScale) => {
+    const grid = chipGrid(lines, layoutFor(SPACES[0], fontScale).grid);
+    const chips = grid.groups.flatMap((group) => chipsBetween(grid, group, 0, grid.height));
+    expect(chips).toHaveLength(lines.length);
+    for (const { line, x, y } of chips) {
+      expect(lineAt(grid, { x, y })).toBe(line);
+      expect(lineAt(grid, { x: x + grid.chipWidth, y: y + grid.chipHeight })).toBe(line);
+    }
+    for (const group of grid.groups)
+      expect(lineAt(grid, { x: 50, y: group.y + 5 })).toBeUndefined();
+  });
+});
+
+describe('drop targets, with insets and a scrolled list', () => {
+  const [geometry] = GEOMETRIES;
+  const grid = chipGrid(linesFor(generatedGear(100)), layoutFor(SPACES[0]).grid);
+  const scrolled = grid.groups[1].y - 60;
+  const frames = {
+    cutaway: { x: 7, y: 99 },
+    viewport: { x: 7, y: 427, height: 134 },
+    grid: { x: 7, y: 427 - scrolled },
+  };
+  const atWindow = (x, y) =>
+    targetAt(dropTargets(geometry, grid, frames), { x: x - frames.grid.x, y: y - frames.grid.y });
+  const atModel = (lever, height) => {
+    const { x, y } = geometry.pointOf({ lever, height });
+    return atWindow(x + 7, y + 99);
+  };
+
+  test('a seam or a near miss goes to the nearest zone', () => {
+    expect([
+      atModel(57.9, 50),
+      atModel(58.1, 50),
+      atModel(20, 27.1),
+      atModel(20, 26.9),
+      atModel(-3, 90),
+    ]).toEqual(['SpineCore', 'FrontOuter', 'SpineCore', 'BaseSleeping', 'TopPocket']);
+  });
+
+  test('a group counts only where it can be seen', () => {
+    expect([440, 500, 400, 580].map((y) => atWindow(200, y))).toEqual([
+      'SpineCore',
+      'BaseSleeping',
+      null,
+      null,
+    ]);
+  });
+});

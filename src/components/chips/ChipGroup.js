@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+import { themedStyles } from '@/components/theme';
+import { BENCH_MARGIN } from '../benchLayout';
+import { GroupHeading } from '../GroupHeading';
+
+/** The heading and ground behind one compartment's chips. */
+export function ChipGroup({ y, height, headingHeight, isLit, ...heading }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.group, isLit && styles.lit, { top: y, height }]}>
+      <GroupHeading {...heading} style={{ height: headingHeight }} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  group: { position: 'absolute', left: 0, right: 0, paddingHorizontal: BENCH_MARGIN },
+  lit: { backgroundColor: colors.previewWash },
+}));

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { Glide } from '@/components/Glide';
+import { themedStyles, useColors } from '@/components/theme';
+import { MARKER_RADIUS } from './geometry';
+
+const SIZE = 2 * MARKER_RADIUS;
+
+const centeredOn = ({ x, y }) => ({
+  transform: [{ translateX: x - MARKER_RADIUS }, { translateY: y - MARKER_RADIUS }],
+});
+
+/** The center of gravity, and the lever arm from the back panel to it. */
+export function Marker({ point, backX }) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <>
+      <Glide
+        style={[
+          styles.arm,
+          { left: backX, width: point.x - backX, transform: [{ translateY: point.y - 1 }] },
+        ]}
+      >
+        <View style={styles.anchor} />
+      </Glide>
+      <Glide testID="marker" style={[styles.marker, centeredOn(point)]}>
+        <Svg width={SIZE} height={SIZE} viewBox="-10 -10 20 20" aria-hidden>
+          <Circle r={9} fill={colors.surface} stroke={colors.ink} strokeWidth={2} />
+          <Path d="M0 0V-9A9 9 0 019 0ZM0 0V9A9 9 0 01-9 0Z" fill={colors.ink} />
+        </Svg>
+      </Glide>
+    </>
+  );
+}
+
+/** Where a drop would put the marker. */
+export function GhostMarker({ point }) {
+  const styles = useStyles();
+  return <Glide testID="ghost-marker" style={[styles.marker, styles.ghost, centeredOn(point)]} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  arm: { position: 'absolute', top: 0, height: 2, backgroundColor: colors.ink },
+  anchor: { width: 4, height: 14, marginTop: -6, backgroundColor: colors.ink },
+  marker: { position: 'absolute', left: 0, top: 0, width: SIZE, height: SIZE },
+  ghost: {
+    borderRadius: MARKER_RADIUS,
+    borderWidth: 3,
+    borderColor: colors.preview,
+    backgroundColor: colors.previewWash,
+  },
+}));

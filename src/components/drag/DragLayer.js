@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { ChipFace, useChipStyles } from '../chips/Chip';
+import { useFollowFinger } from '../worklets';
+
+function LiftedChip({ line, finger, rider }) {
+  const chipStyles = useChipStyles();
+  const following = useFollowFinger(finger, rider.offset, rider.maxX);
+  return (
+    <Animated.View
+      testID="lifted-chip"
+      style={[chipStyles.chip, chipStyles.lifted, rider.size, following]}
+    >
+      <ChipFace line={line} />
+    </Animated.View>
+  );
+}
+
+/** Carries the lifted chip over everything. A second finger lands on it and cancels the drag. */
+export function DragLayer({ ref, drag }) {
+  const lifted = useStore(drag.state, (state) => state.lifted);
+  const rider = useStore(drag.state, (state) => state.rider);
+  const secondFinger = useMemo(
+    () => Gesture.Tap().withTestId('second-finger').runOnJS(true).onBegin(drag.cancel),
+    [drag],
+  );
+  return (
+    <GestureDetector gesture={secondFinger}>
+      <View
+        ref={ref}
+        testID="drag-layer"
+        collapsable={false}
+        aria-hidden
+        style={[StyleSheet.absoluteFill, !lifted && styles.idle]}
+      >
+        {lifted && <LiftedChip line={lifted} finger={drag.finger} rider={rider} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ idle: { pointerEvents: 'none' } });

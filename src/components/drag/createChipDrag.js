@@ -1,0 +1,92 @@
+import { PointerType } from 'react-native-gesture-handler';
+import { createStore } from 'zustand/vanilla';
+import { hideToast } from '@/components/overlays';
+import { previewsFor } from '@/src/engine/preview';
+import { COMPARTMENT_NAME } from '@/src/format/labels';
+import { describePreview } from '@/src/format/sentences';
+import { announce } from '@/src/platform/announce';
+import { hapticTick } from '@/src/platform/haptics';
+import { measureInWindow } from '@/src/platform/measure';
+import { lineAt } from '../chips/chipGrid';
+import { createDragGesture, targetAt } from '../worklets';
+import { dropTargets } from './dropTargets';
+
+const AT_REST = { lifted: null, previews: null, over: null, rider: null };
+
+// Fingers hide what is under them, so the chip rides this far above.
+const ABOVE_FINGER = 22;
+
+/** A drag goes lift, hover, then drop or cancel. Its state changes only at those steps. */
+export function createChipDrag(shared) {
+  const state = createStore(() => AT_REST);
+  let scene = null;
+  // Tells a lift that is still measuring whether its touch has ended meanwhile.
+  let currentTouch = null;
+
+  async function lift(point, pointerType) {
+    const { grid, geometry, load, stage, views } = scene;
+    const lifted = pointerType !== PointerType.KEY && lineAt(grid, point);
+    if (!lifted) return;
+
+    const touch = Symbol();
+    currentTouch = touch;
+    const [cutaway, viewport, gridFrame, layer] = await Promise.all(
+      [views.cutaway, views.viewport, views.grid, views.layer].map((view) =>
+        measureInWindow(view.current),
+      ),
+    );
+    if (currentTouch !== touch) return;
+
+    const targets = dropTargets(geometry, grid, { cutaway, viewport, grid: gridFrame });
+    const over = targetAt(targets, shared.finger.get());
+    shared.targets.set(targets);
+    shared.lit.set(over);
+    const size = { width: Math.min(grid.chipWidth, 0.6 * grid.width), height: grid.chipHeight };
+    const offset = {
+      x: gridFrame.x - layer.x - size.width / 2,
+      y: gridFrame.y - layer.y - size.height - ABOVE_FINGER,
+    };
+    const rider = { size, offset, maxX: layer.width - size.width };
+    state.setState({ lifted, previews: previewsFor(lifted, load, stage), over, rider });
+    hideToast();
+    hapticTick();
+    announce(`Lifted ${lifted.item.name}`);
+  }
+
+  function hover(over) {
+    const { previews } = state.getState();
+    if (!previews) return;
+    state.setState({ over });
+    if (over) announce(`${COMPARTMENT_NAME[over]}, ${describePreview(previews[over])}`);
+  }
+
+  function finish() {
+    currentTouch = null;
+    shared.targets.set([]);
+    state.setState(AT_REST, true);
+  }
+
+  function drop() {
+    const { lifted, over } = state.getState();
+    if (!lifted || !over || over === lifted.entry.compartment) return;
+    finish();
+    scene.onDrop({ line: lifted, to: over });
+  }
+
+  function cancel() {
+    const { lifted } = state.getState();
+    finish();
+    if (lifted)
+      announce(`${lifted.item.name} stays in ${COMPARTMENT_NAME[lifted.entry.compartment]}`);
+  }
+
+  return {
+    state,
+    finger: shared.finger,
+    gesture: createDragGesture(shared, { lift, hover, drop, release: cancel }),
+    cancel,
+    setScene: (next) => {
+      scene = next;
+    },
+  };
+}

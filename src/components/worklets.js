@@ -1,0 +1,72 @@
+import { Gesture } from 'react-native-gesture-handler';
+import { useAnimatedProps, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { GLIDE_MS } from '@/components/theme';
+
+// On a phone these run in a runtime of their own. They may capture shared values, plain data and
+// worklets declared above them, and reach anything else only through scheduleOnRN.
+
+const LONG_PRESS_MS = 250;
+
+/** The compartment of the nearest target that the point is within `reach` of, or null. */
+export function targetAt(targets, point) {
+  'worklet';
+  let nearest = null;
+  let shortest = Infinity;
+  for (const { compartment, x, y, width, height, reach } of targets) {
+    const dx = Math.max(x - point.x, 0, point.x - x - width);
+    const dy = Math.max(y - point.y, 0, point.y - y - height);
+    const distance = Math.sqrt(dx * dx + dy * dy);
+    if (distance <= reach && distance < shortest) {
+      nearest = compartment;
+      shortest = distance;
+    }
+  }
+  return nearest;
+}
+
+/** Points are relative to the chip grid, which the gesture is attached to. */
+export function createDragGesture({ finger, targets, lit }, { lift, hover, drop, release }) {
+  return Gesture.Pan()
+    .withTestId('chip-drag')
+    .activateAfterLongPress(LONG_PRESS_MS)
+    .maxPointers(1)
+    .onStart(({ x, y, pointerType }) => {
+      'worklet';
+      finger.set({ x, y });
+      scheduleOnRN(lift, { x, y }, pointerType);
+    })
+    .onUpdate(({ x, y }) => {
+      'worklet';
+      finger.set({ x, y });
+      const over = targetAt(targets.get(), { x, y });
+      if (over === lit.get()) return;
+      lit.set(over);
+      scheduleOnRN(hover, over);
+    })
+    .onEnd((_event, success) => {
+      'worklet';
+      if (success) scheduleOnRN(drop);
+    })
+    .onFinalize(() => {
+      'worklet';
+      scheduleOnRN(release);
+    });
+}
+
+/** Keeps a view at `offset` from the finger, no further right than `maxX`. */
+export function useFollowFinger(finger, offset, maxX) {
+  return useAnimatedStyle(() => {
+    'worklet';
+    const { x, y } = finger.get();
+    const translateX = Math.min(Math.max(x + offset.x, 0), maxX);
+    return { transform: [{ translateX }, { translateY: y + offset.y }] };
+  });
+}
+
+export function useGlidingDash(dashOffset) {
+  return useAnimatedProps(() => {
+    'worklet';
+    return { strokeDashoffset: withTiming(dashOffset, { duration: GLIDE_MS }) };
+  });
+}

@@ -1,0 +1,32 @@
+import { useIsFocused, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+import { askToConfirm } from '@/components/dialogs';
+import { useBrowserBack } from '@/src/platform/useBrowserBack';
+import { goBack } from '../shared/navigation';
+
+/** Asks before a changed form is left. `leave(go)` is the way out for a form that is done. */
+export function useLeaveGuard(isDirty) {
+  const navigation = useNavigation();
+  const [exit, setExit] = useState(null);
+
+  const isGuarded = isDirty && !exit;
+
+  useBrowserBack(useIsFocused() && isGuarded ? goBack : null);
+  usePreventRemove(isGuarded, ({ data }) =>
+    askToConfirm({
+      title: 'Discard your changes?',
+      message: 'What you entered here has not been saved.',
+      confirm: 'Discard',
+      cancel: 'Keep editing',
+      onConfirm: () => navigation.dispatch(data.action),
+    }),
+  );
+
+  // Runs after the render that lowered the guard.
+  useEffect(() => {
+    exit?.go();
+  }, [exit]);
+
+  return { isLeaving: exit !== null, leave: (go) => setExit((first) => first ?? { go }) };
+}

@@ -1,0 +1,90 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { memo, useState } from 'react';
+import { Button } from '@/components/Button';
+import { TickBox } from '@/components/Checkbox';
+import { Icon } from '@/components/Icon';
+import { showToast } from '@/components/overlays';
+import { Screen } from '@/components/Screen';
+import { GearList } from '@/src/components/GearList';
+import { GearRow } from '@/src/components/GearRow';
+import { formatCount } from '@/src/format/units';
+import { planner } from '@/src/store/planner';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
+import { MissingPage } from '../MissingPage';
+import { openEntry } from '../shared/EntrySheet';
+import { goBack } from '../shared/navigation';
+import { useLines, useRecord, useRecords } from '../shared/useRecords';
+
+const PickerRow = memo(function PickerRow({ item, entry, isPicked, onToggle }) {
+  return entry ? (
+    <GearRow
+      item={item}
+      note="in this pack"
+      leading={<Icon name="pack" tone="muted" size={24} />}
+      onPress={() => openEntry(entry)}
+    />
+  ) : (
+    <GearRow
+      item={item}
+      role="checkbox"
+      aria-checked={isPicked}
+      leading={<TickBox checked={isPicked} />}
+      onPress={() => onToggle(item.id)}
+    />
+  );
+});
+
+export function AddGearPage() {
+  const { packId } = useLocalSearchParams();
+  const pack = useRecord('packs', packId);
+  const items = useRecords((records) => records.gearItems);
+  const entryOf = new Map(useLines(packId).map(({ entry }) => [entry.gearItemId, entry]));
+  const [picked, setPicked] = useState([]);
+  const { isLeaving, leave } = useLeaveGuard(picked.length > 0);
+
+  if (!pack) return <MissingPage what="pack" />;
+
+  const toggle = (id) =>
+    setPicked((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+
+  async function addPicked() {
+    if (!(await planner.addToPack(packId, picked))) return;
+    showToast(`${formatCount(picked.length, 'item')} added`);
+    leave(goBack);
+  }
+
+  // With nothing ticked there is nothing to come back to, so saving leads straight to the pack.
+  function makeNewItem() {
+    const editor = { pathname: '/new-item', params: { packId } };
+    if (picked.length > 0) router.navigate(editor);
+    else router.replace(editor);
+  }
+
+  return (
+    <Screen
+      title="Add gear"
+      onBack={goBack}
+      actions={
+        <Button
+          kind="barPrimary"
+          title={picked.length > 0 ? `Add ${picked.length}` : 'Add'}
+          disabled={picked.length === 0 || isLeaving}
+          onPress={addPicked}
+        />
+      }
+      footer={<Button icon="plus" title="New item" onPress={makeNewItem} />}
+    >
+      <GearList
+        items={items}
+        renderItem={(item) => (
+          <PickerRow
+            item={item}
+            entry={entryOf.get(item.id)}
+            isPicked={picked.includes(item.id)}
+            onToggle={toggle}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,148 @@
+import { useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { openSheet } from '@/components/overlays';
+import { themedStyles } from '@/components/theme';
+import { WhySheet } from '@/src/components/advice/WhySheet';
+import { BENCH_MARGIN } from '@/src/components/benchLayout';
+import { chipGrid } from '@/src/components/chips/chipGrid';
+import { ChipList } from '@/src/components/chips/ChipList';
+import { Cutaway } from '@/src/components/cutaway/Cutaway';
+import { useChipDrag } from '@/src/components/drag/useChipDrag';
+import { Readouts } from '@/src/components/Readouts';
+import { ScoreRing } from '@/src/components/ScoreRing';
+import { StageSwitch } from '@/src/components/StageSwitch';
+import { Verdict } from '@/src/components/Verdict';
+import { balanceOf } from '@/src/engine/balance';
+import { loadOf } from '@/src/engine/load';
+import { openEntry } from '../shared/EntrySheet';
+import { moveLines } from '../shared/moves';
+import { addGear } from '../shared/navigation';
+import { useLines, useSettings } from '../shared/useRecords';
+import { AdviceStrip } from './AdviceStrip';
+import { PackScreen, usePack } from './PackScreen';
+import { UndoButton } from './UndoButton';
+import { useBenchLayout } from './useBenchLayout';
+
+export function BenchPage() {
+  const styles = useStyles();
+  const { id: packId } = usePack();
+  const lines = useLines(packId);
+  const { unitMode } = useSettings();
+  const sizes = useBenchLayout(unitMode !== 'g');
+  const { geometry, isStacked } = sizes;
+  const listRef = useRef(null);
+
+  const [chosenStage, setStage] = useState('start');
+  const hasConsumables = lines.some((line) => line.item.consumable);
+  const stage = hasConsumables ? chosenStage : 'start';
+  const load = useMemo(() => loadOf(lines, stage), [lines, stage]);
+  const balance = useMemo(() => balanceOf(load), [load]);
+  const grid = useMemo(() => chipGrid(lines, sizes.grid), [lines, sizes.grid]);
+
+  const { lifted, previews, over, gesture, cutawayRef, viewportRef, gridRef } = useChipDrag({
+    grid,
+    geometry,
+    load,
+    stage,
+    onDrop: (move) => moveLines([move], stage),
+  });
+  const ghost = over && !previews[over].here ? previews[over].balance : null;
+  const shown = ghost ?? balance;
+
+  const readouts = (
+    <>
+      <Readouts
+        balance={shown}
+        isPreview={Boolean(ghost)}
+        width={sizes.readoutWidth}
+        unitMode={unitMode}
+      />
+      {hasConsumables && <StageSwitch stage={stage} onChange={setStage} />}
+    </>
+  );
+  const advice = { packId, lines, stage, balance };
+
+  return (
+    <PackScreen action={<UndoButton lines={lines} stage={stage} />}>
+      <View style={[styles.panel, { height: sizes.panelHeight }]}>
+        <View>
+          <Cutaway
+            ref={cutawayRef}
+            geometry={geometry}
+            load={load}
+            balance={balance}
+            stage={stage}
+            previews={previews}
+            over={over}
+            ghost={ghost}
+            onZonePress={(compartment) => listRef.current?.showGroup(compartment)}
+          />
+          <Verdict balance={shown} />
+        </View>
+        <View style={[styles.side, { width: sizes.sideWidth }]}>
+          <ScoreRing
+            size={sizes.ringSize}
+            score={shown?.score}
+            currentScore={ghost ? balance.score : undefined}
+            onPress={() => openSheet(<WhySheet lines={lines} stage={stage} />)}
+          />
+          {!isStacked && readouts}
+        </View>
+      </View>
+      {lines.length === 0 ? (
+        <EmptyState
+          title="Add gear to see balance"
+          message="Pick from your gear list, or make new items."
+        >
+          <Button kind="primary" icon="plus" title="Choose gear" onPress={() => addGear(packId)} />
+        </EmptyState>
+      ) : (
+        <>
+          {!isStacked && <AdviceStrip {...advice} previews={previews} over={over} />}
+          <ChipList
+            ref={listRef}
+            viewportRef={viewportRef}
+            gridRef={gridRef}
+            grid={grid}
+            viewportHeight={sizes.viewportHeight}
+            // In the list the strip keeps its text during a drag: a new height would shift the chips.
+            header={
+              isStacked && (
+                <>
+                  <View style={styles.stackedReadouts}>{readouts}</View>
+                  <AdviceStrip {...advice} wraps />
+                </>
+              )
+            }
+            load={load}
+            stage={stage}
+            unitMode={unitMode}
+            gesture={gesture}
+            lifted={lifted}
+            over={over}
+            onChipPress={(line) => openEntry(line.entry, stage)}
+          />
+        </>
+      )}
+    </PackScreen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  panel: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingRight: BENCH_MARGIN,
+    backgroundColor: colors.surface,
+  },
+  side: { justifyContent: 'space-evenly' },
+  stackedReadouts: {
+    gap: 8,
+    padding: BENCH_MARGIN,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,43 @@
+import { useLocalSearchParams } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { useEffect } from 'react';
+import { TabBar } from '@/components/TabBar';
+import { planner } from '@/src/store/planner';
+import { MissingPage } from '../MissingPage';
+import { useRecord } from '../shared/useRecords';
+import { PackContext } from './PackScreen';
+
+const TABS = [
+  { name: 'index', title: 'Balance', icon: 'balance' },
+  { name: 'breakdown', title: 'Breakdown', icon: 'breakdown' },
+  { name: 'checklist', title: 'Checklist', icon: 'checklist' },
+  { name: 'share', title: 'Share', icon: 'share' },
+];
+
+// The id is read here and passed down, since sibling tabs can lose it.
+export function PackLayout() {
+  const { id } = useLocalSearchParams();
+  const pack = useRecord('packs', id);
+
+  useEffect(() => planner.forgetMoves(), [id]);
+
+  if (!pack) return <MissingPage what="pack" />;
+  return (
+    <PackContext value={pack}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={({ state, navigation }) => (
+          <TabBar
+            tabs={TABS}
+            current={state.routes[state.index].name}
+            onSelect={(name) => navigation.navigate(name, { id })}
+          />
+        )}
+      >
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </PackContext>
+  );
+}

@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HEADER_HEIGHT, MAX_PAGE_WIDTH, TAB_BAR_HEIGHT } from '@/components/theme';
+import { useFontScale } from '@/components/typography';
+import { benchLayout } from '@/src/components/benchLayout';
+import { cutawayGeometry } from '@/src/components/cutaway/geometry';
+
+// Worked out from the window, not measured, so that the first frame is already right.
+export function useBenchLayout(hasConversions) {
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const fontScale = useFontScale();
+  const width = Math.min(window.width, MAX_PAGE_WIDTH);
+  const height = window.height - insets.top - HEADER_HEIGHT - TAB_BAR_HEIGHT - insets.bottom;
+  return useMemo(() => {
+    const sizes = benchLayout({ width, height, fontScale, hasConversions });
+    return { ...sizes, geometry: cutawayGeometry(sizes.cutaway) };
+  }, [width, height, fontScale, hasConversions]);
+}

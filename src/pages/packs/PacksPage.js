@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { FlatList } from 'react-native';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { SwipeRow } from '@/components/SwipeRow';
+import { PackRow } from '@/src/components/PackRow';
+import { summaryOf } from '@/src/engine/weights';
+import { packRoute } from '../shared/navigation';
+import { useLines, useRecords, useSettings } from '../shared/useRecords';
+import { askToDeletePack, duplicatePack, openPackMenu } from './packMenu';
+
+function ListedPack({ pack }) {
+  const lines = useLines(pack.id);
+  const settings = useSettings();
+  const actions = [
+    { title: 'Duplicate', onPress: () => duplicatePack(pack) },
+    { title: 'Delete', isDestructive: true, onPress: () => askToDeletePack(pack) },
+  ];
+  return (
+    <SwipeRow actions={actions}>
+      <PackRow
+        name={pack.name}
+        count={lines.length}
+        summary={summaryOf(lines, settings)}
+        unitMode={settings.unitMode}
+        onOpen={() => router.navigate(packRoute(pack.id))}
+        onMore={() => openPackMenu(pack)}
+      />
+    </SwipeRow>
+  );
+}
+
+export function PacksPage() {
+  const packs = useRecords((records) => records.packs);
+  const newestFirst = [...packs].reverse();
+  return (
+    <Screen
+      title="Packs"
+      actions={
+        <>
+          <Button kind="bar" icon="tag" title="Gear" onPress={() => router.navigate('/gear')} />
+          <Button
+            kind="bar"
+            icon="settings"
+            label="Settings"
+            onPress={() => router.navigate('/settings')}
+          />
+        </>
+      }
+      footer={
+        <Button
+          kind="primary"
+          icon="plus"
+          title="New pack"
+          onPress={() => router.navigate('/new-pack')}
+        />
+      }
+    >
+      {packs.length === 0 ? (
+        <EmptyState
+          icon="pack"
+          title="No packs yet"
+          message="Make one from a template or your own gear, and see how it will sit on your back."
+        />
+      ) : (
+        <FlatList
+          data={newestFirst}
+          renderItem={({ item }) => <ListedPack pack={item} />}
+          windowSize={3}
+        />
+      )}
+    </Screen>
+  );
+}

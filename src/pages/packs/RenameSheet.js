@@ -1,0 +1,32 @@
+import { Button } from '@/components/Button';
+import { Field } from '@/components/Field';
+import { closeSheet } from '@/components/overlays';
+import { Sheet } from '@/components/Sheet';
+import { planner } from '@/src/store/planner';
+import { RenameForm } from '../forms/schemas';
+import { useForm } from '../forms/useForm';
+
+export function RenameSheet({ pack }) {
+  const form = useForm(RenameForm, { name: pack.name });
+  const save = () =>
+    form.submit(async (fields) => {
+      if (await planner.updatePack(pack.id, fields)) closeSheet();
+    });
+
+  return (
+    <Sheet
+      title="Rename pack"
+      holdsEdits={form.isDirty}
+      footer={<Button kind="primary" title="Save" onPress={save} />}
+    >
+      <Field
+        label="Name"
+        autoFocus
+
+        enterKeyHint="done"
+        onSubmitEditing={save}
+        {...form.field('name')}
+      />
+    </Sheet>
+  );
+}

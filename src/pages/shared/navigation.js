@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+
+export const goHome = () => router.dismissTo('/');
+
+// A link can open any screen, with nothing behind it.
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+export const packRoute = (id) => ({ pathname: '/pack/[id]', params: { id } });
+
+export const editItem = (id) =>
+  router.navigate({ pathname: '/item/[itemId]', params: { itemId: id } });
+
+export const addGear = (packId) =>
+  router.navigate({ pathname: '/add-gear/[packId]', params: { packId } });
