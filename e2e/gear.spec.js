@@ -1,0 +1,126 @@
+import Papa from 'papaparse';
+import { packRecords } from '@/test/records';
+import {
+  button,
+  choose,
+  createPack,
+  download,
+  expectFigures,
+  field,
+  openTab,
+  openWith,
+  press,
+  shown,
+  stored,
+  typeItem,
+} from './support/app';
+import { expect, test } from './support/test';
+
+const GEAR = packRecords([
+  { name: 'Tent', grams: 1000 },
+  { name: 'Écharpe', grams: 90, notes: 'Merino wool', compartment: 'FrontOuter' },
+]);
+
+const isChosen = (page, name) => expect(page.getByRole('radio', { name })).toBeChecked();
+
+test('a list is quick to type in', async ({ page }) => {
+  await page.goto('/');
+  await createPack(page, 'Blank');
+  await press(page, 'Add gear');
+  await press(page, 'New item');
+  await expect(field(page, 'Name')).toBeFocused();
+  await page.keyboard.type('Quilt\n520');
+  await choose(page, 'Sleep System');
+  await isChosen(page, 'Base Sleeping');
+  await choose(page, 'Top Pocket');
+  await choose(page, 'Apparel');
+  await isChosen(page, 'Top Pocket');
+  await press(page, 'Save and add another');
+
+  await expect(field(page, 'Name')).toBeFocused();
+  await isChosen(page, 'Apparel');
+  await page.keyboard.type('Fleece\n280\n');
+  await expectFigures(page, { total: '800 g' });
+  await expect(button(page, /^Fleece.*Apparel, in Front Outer/)).toBeVisible();
+});
+
+test('an empty form names what is missing, and a weight out of range says the limit', async ({
+  page,
+}) => {
+  await page.goto('/new-item');
+  await press(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText(['Enter a name', 'Enter a weight in grams']);
+  await typeItem(page, 'Canoe', '50001');
+  await expect(page.getByRole('alert')).toHaveText(['Enter at most 50,000 g']);
+});
+
+test('several items are picked in one go', async ({ page }) => {
+  await openWith(page, { ...GEAR, packEntries: [] });
+  await press(page, 'Add gear');
+  for (const name of ['Tent', 'Écharpe']) await page.getByRole('checkbox', { name }).click();
+  await press(page, 'Add 2');
+  await expectFigures(page, { total: '1,090 g' });
+});
+
+test('adding an item again opens its entry; removed and added again, it has one', async ({
+  page,
+}) => {
+  await openWith(page, GEAR, '/gear');
+  await press(page, 'Add Tent to a pack');
+  await press(page, /^Test pack/);
+  await press(page, 'Remove from pack');
+  await expect(button(page, /^Tent.*in no pack/)).toBeVisible();
+  await press(page, 'Add Tent to a pack');
+  await press(page, 'Test pack');
+
+  await page.goto('/add-gear/p');
+  await press(page, /^Tent.*in this pack/);
+  await expect(page.getByRole('dialog')).toHaveAccessibleName('Tent');
+  expect(
+    (await stored(page, 'packEntries')).filter((entry) => entry.gearItemId === 'i0'),
+  ).toHaveLength(1);
+});
+
+test('search ignores case and accents, and covers notes', async ({ page }) => {
+  await openWith(page, GEAR, '/gear');
+  for (const query of ['ECHARPE', 'mérino']) {
+    await field(page, 'Search gear').fill(query);
+    await expect(button(page, /in 1 pack$/)).toHaveText([/^Écharpe/]);
+  }
+  await field(page, 'Search gear').fill('kayak');
+  await press(page, 'Clear search');
+  await expect(button(page, /in 1 pack$/)).toHaveCount(2);
+});
+
+for (const [name, leave] of Object.entries({
+  'the header': (page) => press(page, 'Back'),
+  'the browser': (page) => page.evaluate(() => history.back()),
+})) {
+  test(`leaving a changed form through ${name} asks first`, async ({ page }) => {
+    await openWith(page, GEAR, '/gear');
+    await press(page, /^Tent/);
+    await expect(shown(page, 'Used in 1 pack')).toBeVisible();
+    await field(page, 'Grams').fill('5');
+    await leave(page);
+    await press(page, 'Keep editing');
+    await expect(field(page, 'Grams')).toHaveValue('5');
+    await expect(page).toHaveURL('/item/i0');
+    await leave(page);
+    await press(page, 'Discard');
+    await expect(button(page, /^Tent, 1,000 g/)).toBeVisible();
+    await expect(page).toHaveURL('/gear');
+  });
+}
+
+test('awkward text typed into the editor comes back unchanged from the CSV', async ({ page }) => {
+  const typed = { name: 'Tarp, 8" é', notes: 'Silnylon\nSecond line' };
+  await openWith(page, packRecords([]));
+  await press(page, 'Add gear');
+  await press(page, 'New item');
+  await typeItem(page, typed.name, '300');
+  await field(page, 'Material notes').fill(typed.notes);
+  await press(page, 'Save');
+  await openTab(page, 'Share');
+  const { text } = await download(page, 'share-csv');
+  expect(Papa.parse(text, { header: true }).data).toMatchObject([typed]);
+});
