@@ -1,6 +1,7 @@
 import { COMPARTMENTS } from '@/src/engine/compartments';
 import { COMPARTMENT_NAME } from '@/src/format/labels';
-import { generatedGear, packRecords } from '@/test/records';
+import { generatedGear } from '@/test/generatedGear';
+import { packRecords } from '@/test/records';
 import { referencePacks } from '@/test/reference';
 import { compartmentOf, expectFigures, openWith, press, shown, storedTexts } from './support/app';
 import {

@@ -1,5 +1,3 @@
-import { CATEGORIES } from '@/src/engine/categories';
-import { COMPARTMENTS } from '@/src/engine/compartments';
 import { templateLines } from '@/src/engine/templates';
 
 const STAMPS = { createdAt: '2027-01-01T08:00:00.000Z', updatedAt: '2027-01-01T08:00:00.000Z' };
@@ -64,32 +62,3 @@ export const asTexts = (records) =>
     ]),
   );
 
-const MATERIALS = ['Titanium', 'Down', 'Merino', 'Nylon', 'Carbon', 'Fleece', 'Canvas'];
-const THINGS = [
-  'pot',
-  'jacket',
-  'stake',
-  'quilt',
-  'socks',
-  'lamp',
-  'bottle',
-  'tarp',
-  'gloves',
-  'knife',
-  'bag',
-];
-
-/** A repeatable gear list, mostly light with a few heavy things. */
-export function generatedGear(count, seed = 1) {
-  let state = seed;
-  const random = () => (state = (state * 48271) % 2147483647) / 2147483647;
-  const pick = (list) => list[Math.floor(random() * list.length)];
-  return Array.from({ length: count }, (_, index) => ({
-    name: `${pick(MATERIALS)} ${pick(THINGS)} ${index + 1}`,
-    grams: 1 + Math.floor(1200 * random() ** 4),
-    category: pick(CATEGORIES),
-    compartment: pick(COMPARTMENTS),
-    consumable: random() < 0.15,
-    notes: random() < 0.3 ? `${pick(MATERIALS)} with a ${pick(THINGS)} sleeve` : '',
-  }));
-}

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { balanceOf } from '@/src/engine/balance';
 import { byCompartment, COMPARTMENTS, POSITION } from '@/src/engine/compartments';
 import { anyLines, forAll, linesFor } from '@/test/lines';
-import { generatedGear } from '@/test/records';
+import { generatedGear } from '@/test/generatedGear';
 import { benchLayout } from './benchLayout';
 import { chipGrid, chipsBetween, lineAt } from './chips/chipGrid';
 import { cutawayGeometry } from './cutaway/geometry';
