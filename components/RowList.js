@@ -1,18 +1,36 @@
-import { FlatList } from 'react-native';
+import { Fragment, useDeferredValue } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { HEADER_HEIGHT, TAB_BAR_HEIGHT } from './theme';
+import { useScrollWindow } from './useScrollWindow';
 
-/** A virtualised list of rows whose heights are known. Each row is `{ key, height, … }`. */
-export function RowList({ rows, renderRow, ...props }) {
+/**
+ * A virtualised list of rows of known `height`. Rows are keyed by place, so a new search rewrites
+ * their text, where FlatList would unmount them all and mount others.
+ */
+export function RowList({ ref, rows, renderRow }) {
   const offsets = [0];
-  for (const { height } of rows) offsets.push(offsets.at(-1) + height);
+  for (const row of rows) offsets.push(offsets.at(-1) + row.height);
+  const height = offsets.at(-1);
+
+  const tallestViewport = useWindowDimensions().height - HEADER_HEIGHT - TAB_BAR_HEIGHT;
+  const { top, viewBottom, bottom, scrollProps } = useScrollWindow(tallestViewport, height);
+  const rowsAbove = (y) => offsets.findLastIndex((offset) => offset < y) + 1;
+  const first = Math.max(0, rowsAbove(top) - 1);
+
+  // Rows below the screen catch up after the frame that shows the change.
+  const laggingRows = useDeferredValue(rows);
+  const mounted = [
+    ...rows.slice(first, rowsAbove(viewBottom)),
+    ...laggingRows.slice(rowsAbove(viewBottom), Math.min(rowsAbove(bottom), rows.length)),
+  ];
+
   return (
-    <FlatList
-      data={rows}
-      renderItem={({ item }) => renderRow(item)}
-      getItemLayout={(_, index) => ({ index, offset: offsets[index], length: rows[index].height })}
-      initialNumToRender={12}
-      windowSize={3}
-      keyboardShouldPersistTaps="handled"
-      {...props}
-    />
+    <ScrollView ref={ref} keyboardShouldPersistTaps="handled" {...scrollProps}>
+      <View style={{ height, paddingTop: offsets[first] }}>
+        {mounted.map((row, index) => (
+          <Fragment key={first + index}>{renderRow(row)}</Fragment>
+        ))}
+      </View>
+    </ScrollView>
   );
 }

@@ -13,7 +13,7 @@ export function SwipeRow({ actions, children }) {
   const styles = useStyles();
   const rowRef = useRef(null);
   const [isOpen, setOpen] = useState(false);
-  useGestureClaim(rowRef, isOpen);
+  useGestureClaim(rowRef, () => isOpen);
 
   // Closed, the buttons are left out, so that a keyboard or screen reader never lands on them.
   const renderActions = (_progress, _translation, swipeable) => (

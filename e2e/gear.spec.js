@@ -124,3 +124,16 @@ test('awkward text typed into the editor comes back unchanged from the CSV', asy
   const { text } = await download(page, 'share-csv');
   expect(Papa.parse(text, { header: true }).data).toMatchObject([typed]);
 });
+
+test('a long list scrolls to its end, and a search starts again from the top', async ({ page }) => {
+  const gear = Array.from({ length: 300 }, (_, index) => ({
+    name: `Peg ${100 + index}`,
+    grams: 9,
+  }));
+  await openWith(page, packRecords(gear), '/gear');
+  await button(page, /^Peg 100/).hover();
+  await page.mouse.wheel(0, 100_000);
+  await expect(button(page, /^Peg 399/)).toBeInViewport({ ratio: 1 });
+  await field(page, 'Search gear').fill('peg 2');
+  await expect(button(page, /^Peg 102/)).toBeInViewport({ ratio: 1 });
+});

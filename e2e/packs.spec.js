@@ -214,3 +214,12 @@ test('a double tap on Share gives one file', async ({ page }) => {
   await expect.poll(() => names.at(-1)).toBe('test-pack-manifest.txt');
   expect(names).toHaveLength(2);
 });
+
+test('an unexpected error shows a way back', async ({ page }) => {
+  await openWith(page, TENT, '/');
+  await page.evaluate(() => (Math.sqrt = undefined));
+  await press(page, /^Test pack/);
+  await expect(shown(page, 'Something went wrong')).toBeVisible();
+  await press(page, 'Go to my packs');
+  await expect(button(page, /^Test pack/)).toBeVisible();
+});

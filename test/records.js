@@ -61,4 +61,3 @@ export const asTexts = (records) =>
       typeof value === 'string' ? value : JSON.stringify(value),
     ]),
   );
-

@@ -9,7 +9,8 @@ export const categoryColor = (colors, category) => colors.series[CATEGORIES.inde
 /** Each category has a shape as well as a colour. */
 export function CategoryMark({ category }) {
   const color = categoryColor(useColors(), category);
-  return <View style={[shapes[category], { [PAINTED[category] ?? 'backgroundColor']: color }]} />;
+  const painted = PAINTED[category] ?? 'backgroundColor';
+  return <View style={[shapes[category], { [painted]: color }]} />;
 }
 
 const shapes = StyleSheet.create({

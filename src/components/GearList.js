@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -13,9 +13,15 @@ import { KeyboardAvoidingView } from '@/src/platform/keyboard';
 /** The registry with its search field. `renderItem` gives each item's ListRow. */
 export function GearList({ items, renderItem }) {
   const [query, setQuery] = useState('');
+  const listRef = useRef(null);
   const height = useListRowHeight();
   const index = useMemo(() => indexGear(items), [items]);
-  const rows = searchGear(index, query).map((item) => ({ key: item.id, height, item }));
+  const rows = searchGear(index, query).map((item) => ({ height, item }));
+
+  function search(text) {
+    setQuery(text);
+    listRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   if (items.length === 0) {
     return (
@@ -37,14 +43,14 @@ export function GearList({ items, renderItem }) {
           label="Search gear"
           placeholder="Search names and notes"
           value={query}
-          onChangeText={setQuery}
+          onChangeText={search}
           autoCorrect={false}
           autoCapitalize="none"
           enterKeyHint="search"
         />
       </View>
       {rows.length > 0 ? (
-        <RowList rows={rows} renderRow={({ item }) => renderItem(item)} />
+        <RowList ref={listRef} rows={rows} renderRow={({ item }) => renderItem(item)} />
       ) : (
         <EmptyState title="No gear matches" message="Try fewer letters, or another word.">
           <Button title="Clear search" onPress={() => setQuery('')} />

@@ -40,7 +40,7 @@ export function ScoreRing({ size, score, currentScore, onPress }) {
       </View>
       <Text variant="drawnDisplay" testID="score">
         {score === undefined ? formatPercent(score) : score}
-        {score !== undefined && <Text variant="drawnFigure">%</Text>}
+        {score !== undefined && <Text variant="drawnUnit">%</Text>}
       </Text>
       <Text variant="drawnLabel" tone={isPreview ? 'preview' : 'accentText'}>
         {isPreview ? `now ${currentScore}` : 'Why?'}

@@ -4,9 +4,9 @@ import { byCompartment, COMPARTMENTS, POSITION } from '@/src/engine/compartments
 import { anyLines, forAll, linesFor } from '@/test/lines';
 import { generatedGear } from '@/test/generatedGear';
 import { benchLayout } from './benchLayout';
-import { chipGrid, chipsBetween, lineAt } from './chips/chipGrid';
+import { chipGrid, lineAt, rowsBetween } from './chips/chipGrid';
 import { cutawayGeometry } from './cutaway/geometry';
-import { labelPlaces, markerBoxes, overlap } from './cutaway/labelPlaces';
+import { labelPlaces, markerBoxes, overlap, possiblePlaces } from './cutaway/labelPlaces';
 import { dropTargets } from './drag/dropTargets';
 import { targetAt } from './worklets';
 
@@ -42,7 +42,7 @@ test('no label is under the marker or its arm, wherever they land', () => {
   const anyLoad = fc.record(byCompartment(() => fc.oneof(fc.constant(0), fc.nat(100))));
   const staysClear = (geometry, load) => {
     const center = balanceOf(load)?.center;
-    const places = labelPlaces(geometry, center);
+    const places = labelPlaces(possiblePlaces(geometry), markerBoxes(geometry, center));
     const covered = COMPARTMENTS.filter((key) =>
       markerBoxes(geometry, center).some((box) => overlap(box, places[key].label)),
     );
@@ -51,17 +51,31 @@ test('no label is under the marker or its arm, wherever they land', () => {
   fc.assert(fc.property(fc.constantFrom(...GEOMETRIES), anyLoad, staysClear), { numRuns: 3000 });
 });
 
-test('every chip is found where it is drawn, in one column or two', () => {
+test('every chip is found in its own row and column, and a heading holds none', () => {
   forAll(anyLines, fc.constantFrom(1, 2), (lines, fontScale) => {
     const grid = chipGrid(lines, layoutFor(SPACES[0], fontScale).grid);
-    const chips = grid.groups.flatMap((group) => chipsBetween(grid, group, 0, grid.height));
-    expect(chips).toHaveLength(lines.length);
-    for (const { line, x, y } of chips) {
-      expect(lineAt(grid, { x, y })).toBe(line);
-      expect(lineAt(grid, { x: x + grid.chipWidth, y: y + grid.chipHeight })).toBe(line);
-    }
-    for (const group of grid.groups)
+    const xs = grid.columns === 1 ? [180] : [90, 270];
+    const found = grid.groups.flatMap((group) => {
       expect(lineAt(grid, { x: 50, y: group.y + 5 })).toBeUndefined();
+      const rows = (group.height - grid.headingHeight) / grid.rowHeight;
+      const ys = Array.from(
+        { length: rows },
+        (_, row) => group.y + grid.headingHeight + row * grid.rowHeight,
+      );
+      return ys.flatMap((y) => xs.map((x) => lineAt(grid, { x, y }))).filter(Boolean);
+    });
+    expect(found).toEqual(grid.groups.flatMap((group) => group.lines));
+    expect(found).toHaveLength(lines.length);
+  });
+});
+
+test('a group keeps its height whichever of its rows are mounted', () => {
+  forAll(anyLines, fc.integer({ min: -500, max: 1000 }), fc.nat(500), (lines, top, span) => {
+    const grid = chipGrid(lines, layoutFor(SPACES[0]).grid);
+    for (const group of grid.groups) {
+      const { above, lines: mounted, below } = rowsBetween(grid, group, top, top + span);
+      expect(above + Math.ceil(mounted.length / 2) * grid.rowHeight + below).toBe(group.height);
+    }
   });
 });
 

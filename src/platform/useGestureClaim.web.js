@@ -1,12 +1,8 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
-/** While `isActive`, keeps the browser from scrolling the view or ending the gesture in a click. */
+/** While `isActive()`, keeps the browser from scrolling the view or ending the gesture in a click. */
 export function useGestureClaim(viewRef, isActive) {
-  const claim = useRef({ isActive: false, ownsClick: false });
-
-  useEffect(() => {
-    claim.current = { isActive, ownsClick: isActive || claim.current.ownsClick };
-  }, [isActive]);
+  const isClaimed = useEffectEvent(isActive);
 
   useEffect(() => {
     const listeners = new AbortController();
@@ -17,15 +13,14 @@ export function useGestureClaim(viewRef, isActive) {
         passive: false,
         signal: listeners.signal,
       });
+    const prevent = (event) => isClaimed() && event.cancelable && event.preventDefault();
+    let ownsClick = false;
 
-    on(
-      'touchmove',
-      (event) => claim.current.isActive && event.cancelable && event.preventDefault(),
-    );
-    on('contextmenu', (event) => claim.current.isActive && event.preventDefault());
-    on('pointerdown', () => (claim.current.ownsClick = false));
+    on('touchmove', prevent);
+    on('contextmenu', prevent);
+    on('pointerup', () => (ownsClick = isClaimed()));
     // A click from a keyboard or screen reader has a detail of 0.
-    on('click', (event) => claim.current.ownsClick && event.detail > 0 && event.stopPropagation());
+    on('click', (event) => ownsClick && event.detail > 0 && event.stopPropagation());
     return () => listeners.abort();
   }, [viewRef]);
 }

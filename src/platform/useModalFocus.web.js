@@ -11,7 +11,8 @@ export function useModalFocus(titleRef, onDismiss) {
       title.style.outline = 'none';
       title.focus({ preventScroll: true });
     }
-    return () => opener.focus({ preventScroll: true });
+    // The opener may have been mounted anew under its id, as a moved chip is.
+    return () => (document.getElementById(opener.id) ?? opener).focus({ preventScroll: true });
   }, [titleRef, opener]);
 
   useEffect(() => {

@@ -24,22 +24,23 @@ export function createMoveHistory(placeEntries) {
       steps: steps.map((step) => (step.origins === origins ? { origins, undone } : step)),
     }));
 
+  const forget = (origins) =>
+    history.setState(({ steps }) => ({ steps: steps.filter((step) => step.origins !== origins) }));
+
   async function move(moves) {
     const origins = new Map(moves.map(({ line: { entry } }) => [entry.id, entry.compartment]));
     history.setState(({ steps }) => ({ steps: [...steps, { origins, undone: false }] }));
     const saved = await place(moves);
-    if (!saved) {
-      history.setState(({ steps }) => ({
-        steps: steps.filter((step) => step.origins !== origins),
-      }));
-    }
+    if (!saved) forget(origins);
     return saved;
   }
 
+  // The step keeps its place until the undo is saved, in case it has to come back.
   async function undo({ origins, moves }) {
     mark(origins, true);
     const saved = await place(moves);
-    if (!saved) mark(origins, false);
+    if (saved) forget(origins);
+    else mark(origins, false);
     return saved;
   }
 

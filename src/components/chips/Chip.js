@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import { RADIUS, themedStyles } from '@/components/theme';
 import { describeLine, joinParts } from '@/src/format/sentences';
 import { formatGrams } from '@/src/format/units';
+import { CHIP_GAP } from '../benchLayout';
 import { CategoryMark } from '../CategoryMark';
 
 export function ChipFace({ line, isUsedUp }) {
@@ -31,11 +32,13 @@ export function ChipFace({ line, isUsedUp }) {
   );
 }
 
-export const Chip = memo(function Chip({ line, x, y, width, height, isUsedUp, isLifted, onPress }) {
+export const Chip = memo(function Chip({ line, width, height, isUsedUp, isLifted, onPress }) {
   const styles = useChipStyles();
+  const id = `chip-${line.entry.id}`;
   return (
     <Tappable
-      testID={`chip-${line.entry.id}`}
+      id={id}
+      testID={id}
       label={joinParts([describeLine(line), isUsedUp && 'used up'])}
       onPress={() => onPress(line)}
       accessibilityActions={[{ name: 'activate' }]}
@@ -44,7 +47,7 @@ export const Chip = memo(function Chip({ line, x, y, width, height, isUsedUp, is
         styles.chip,
         (isUsedUp || isLifted) && styles.hollow,
         isLifted && styles.left,
-        { left: x, top: y, width, height },
+        { width, height },
       ]}
     >
       <ChipFace line={line} isUsedUp={isUsedUp} />
@@ -54,7 +57,7 @@ export const Chip = memo(function Chip({ line, x, y, width, height, isUsedUp, is
 
 export const useChipStyles = themedStyles((colors) => ({
   chip: {
-    position: 'absolute',
+    marginBottom: CHIP_GAP,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
@@ -70,6 +73,7 @@ export const useChipStyles = themedStyles((colors) => ({
   hollow: { borderStyle: 'dashed', borderColor: colors.edge, backgroundColor: 'transparent' },
   left: { opacity: 0.45 },
   lifted: {
+    position: 'absolute',
     left: 0,
     top: 0,
     borderWidth: 2,

@@ -4,11 +4,26 @@ import { BENCH_MARGIN } from '../benchLayout';
 import { GroupHeading } from '../GroupHeading';
 
 /** The heading and ground behind one compartment's chips. */
-export function ChipGroup({ y, height, headingHeight, isLit, ...heading }) {
+export function ChipGroup({
+  y,
+  height,
+  headingHeight,
+  isLit,
+  compartment,
+  grams,
+  unitMode,
+  isEmpty,
+}) {
   const styles = useStyles();
   return (
     <View style={[styles.group, isLit && styles.lit, { top: y, height }]}>
-      <GroupHeading {...heading} style={{ height: headingHeight }} />
+      <GroupHeading
+        compartment={compartment}
+        grams={grams}
+        unitMode={unitMode}
+        isEmpty={isEmpty}
+        style={{ height: headingHeight }}
+      />
     </View>
   );
 }

@@ -1,19 +1,20 @@
-import { useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { layout } from '@/components/Row';
+import { useScrollWindow } from '@/components/useScrollWindow';
 import { useGestureClaim } from '@/src/platform/useGestureClaim';
+import { BENCH_MARGIN, CHIP_GAP } from '../benchLayout';
 import { Chip } from './Chip';
 import { ChipGroup } from './ChipGroup';
-import { chipsBetween } from './chipGrid';
+import { rowsBetween } from './chipGrid';
 
-const SCROLL_STEP = 100;
-const OVERSCAN = 320;
+const Spacer = ({ height }) => <View style={[styles.spacer, { height }]} />;
 
 /**
- * Mounts only the chips near the screen. They are siblings keyed by entry, not rows, so a move
- * shifts its neighbours without rendering their contents again, and focus stays with the entry.
+ * Mounts only the chips near the screen. They are siblings that wrap, not cells of a row, so a move
+ * renders one chip and its neighbours just flow.
  */
 export function ChipList({
   ref,
@@ -26,21 +27,17 @@ export function ChipList({
   stage,
   unitMode,
   gesture,
+  isDragging,
   lifted,
   over,
   onChipPress,
 }) {
   const scrollRef = useRef(null);
-  const [scrolled, setScrolled] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
-  // The first frame holds only what can be seen.
-  const overscan = useDeferredValue(OVERSCAN, 0);
-  const animated = !useReducedMotion();
-  useGestureClaim(gridRef, Boolean(lifted));
-
   const gridTop = header ? headerHeight : 0;
-  const top = Math.min(scrolled - gridTop, grid.height - viewportHeight) - overscan;
-  const bottom = scrolled - gridTop + viewportHeight + overscan;
+  const { top, bottom, scrollProps } = useScrollWindow(viewportHeight, gridTop + grid.height);
+  const animated = !useReducedMotion();
+  useGestureClaim(gridRef, isDragging);
 
   useImperativeHandle(ref, () => ({
     showGroup(compartment) {
@@ -49,17 +46,40 @@ export function ChipList({
     },
   }));
 
+  function renderGroup(group) {
+    const { compartment } = group;
+    const { above, lines, below } = rowsBetween(grid, group, top - gridTop, bottom - gridTop);
+    return [
+      <ChipGroup
+        key={`group ${compartment}`}
+        compartment={compartment}
+        y={group.y}
+        height={group.height}
+        headingHeight={grid.headingHeight}
+        grams={load[compartment]}
+        unitMode={unitMode}
+        isEmpty={group.lines.length === 0}
+        isLit={compartment === over}
+      />,
+      <Spacer key={`above ${compartment}`} height={above} />,
+      ...lines.map((line) => (
+        <Chip
+          key={`chip ${compartment} ${line.entry.id}`}
+          line={line}
+          width={grid.chipWidth}
+          height={grid.chipHeight}
+          isUsedUp={stage === 'end' && line.item.consumable}
+          isLifted={line === lifted}
+          onPress={onChipPress}
+        />
+      )),
+      <Spacer key={`below ${compartment}`} height={below} />,
+    ];
+  }
+
   return (
     <View ref={viewportRef} testID="bench-viewport" collapsable={false} style={layout.fill}>
-      <ScrollView
-        ref={scrollRef}
-        testID="bench-list"
-        scrollEnabled={!lifted}
-        scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) =>
-          setScrolled(Math.round(nativeEvent.contentOffset.y / SCROLL_STEP) * SCROLL_STEP)
-        }
-      >
+      <ScrollView ref={scrollRef} testID="bench-list" scrollEnabled={!lifted} {...scrollProps}>
         {header && (
           <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
             {header}
@@ -70,37 +90,22 @@ export function ChipList({
             ref={gridRef}
             collapsable={false}
             testID="bench-grid"
-            style={{ height: grid.height }}
+            style={[styles.grid, { width: grid.width }]}
           >
-            {grid.groups.flatMap((group) => [
-              <ChipGroup
-                key={`group ${group.compartment}`}
-                compartment={group.compartment}
-                y={group.y}
-                height={group.height}
-                headingHeight={grid.headingHeight}
-                grams={load[group.compartment]}
-                unitMode={unitMode}
-                isEmpty={group.lines.length === 0}
-                isLit={group.compartment === over}
-              />,
-              ...chipsBetween(grid, group, top, bottom).map(({ line, x, y }) => (
-                <Chip
-                  key={`chip ${line.entry.id}`}
-                  line={line}
-                  x={x}
-                  y={y}
-                  width={grid.chipWidth}
-                  height={grid.chipHeight}
-                  isUsedUp={stage === 'end' && line.item.consumable}
-                  isLifted={line === lifted}
-                  onPress={onChipPress}
-                />
-              )),
-            ])}
+            {grid.groups.flatMap(renderGroup)}
           </View>
         </GestureDetector>
       </ScrollView>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: CHIP_GAP,
+    paddingHorizontal: BENCH_MARGIN,
+  },
+  spacer: { width: '100%' },
+});

@@ -2,10 +2,15 @@ import { COMPARTMENTS } from '@/src/engine/compartments';
 import { groupLines } from '@/src/engine/load';
 import { BENCH_MARGIN, CHIP_GAP } from '../benchLayout';
 
+// A screen's width is seldom whole, and a row that overflowed by a hair would wrap.
+const ROUNDING_ROOM = 0.25;
+
 /** Lays the chips out in groups of fixed rows, so that any position is plain arithmetic. */
 export function chipGrid(lines, { width, columns, chipHeight, headingHeight }) {
   const linesIn = groupLines(lines);
-  const chipWidth = (width - 2 * BENCH_MARGIN - (columns - 1) * CHIP_GAP) / columns;
+  const chipWidth = Math.floor(
+    (width - 2 * BENCH_MARGIN - (columns - 1) * CHIP_GAP) / columns - ROUNDING_ROOM,
+  );
   const rowHeight = chipHeight + CHIP_GAP;
   let height = 0;
   const groups = COMPARTMENTS.map((compartment) => {
@@ -24,15 +29,17 @@ export function chipGrid(lines, { width, columns, chipHeight, headingHeight }) {
 
 const rowAt = (grid, group, y) => Math.floor((y - group.y - grid.headingHeight) / grid.rowHeight);
 
-/** A group's chips that reach into the span from `top` to `bottom`, as `{ line, x, y }`. */
-export function chipsBetween(grid, group, top, bottom) {
-  const first = Math.max(0, rowAt(grid, group, top)) * grid.columns;
-  const end = Math.max(0, rowAt(grid, group, bottom) + 1) * grid.columns;
-  return group.lines.slice(first, end).map((line, offset) => ({
-    line,
-    x: BENCH_MARGIN + (offset % grid.columns) * (grid.chipWidth + CHIP_GAP),
-    y: group.y + grid.headingHeight + Math.floor((first + offset) / grid.columns) * grid.rowHeight,
-  }));
+/** A group's lines in the rows that reach between `top` and `bottom`, and its height above and below them. */
+export function rowsBetween(grid, group, top, bottom) {
+  const rowCount = Math.ceil(group.lines.length / grid.columns);
+  const withinGroup = (row) => Math.min(Math.max(row, 0), rowCount);
+  const first = withinGroup(rowAt(grid, group, top));
+  const end = withinGroup(rowAt(grid, group, bottom) + 1);
+  return {
+    above: grid.headingHeight + first * grid.rowHeight,
+    lines: group.lines.slice(first * grid.columns, end * grid.columns),
+    below: (rowCount - end) * grid.rowHeight,
+  };
 }
 
 export function lineAt(grid, { x, y }) {

@@ -1,9 +1,11 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COMPARTMENTS } from '@/src/engine/compartments';
 import { describeBalance } from '@/src/format/sentences';
 import { Band } from './Band';
+import { EndTag } from './EndTag';
 import { Hiker } from './Hiker';
-import { labelPlaces } from './labelPlaces';
+import { labelPlaces, markerBoxes, possiblePlaces } from './labelPlaces';
 import { GhostMarker, Marker } from './Marker';
 import { ZoneButton } from './ZoneButton';
 import { ZoneShape } from './ZoneShape';
@@ -19,7 +21,8 @@ export function Cutaway({
   ghost,
   onZonePress,
 }) {
-  const places = labelPlaces(geometry, balance?.center);
+  const possible = useMemo(() => possiblePlaces(geometry), [geometry]);
+  const places = labelPlaces(possible, markerBoxes(geometry, balance?.center));
   return (
     <View
       ref={ref}
@@ -43,6 +46,7 @@ export function Cutaway({
           />
         ))}
         <Band band={geometry.band} />
+        {stage === 'end' && <EndTag lid={geometry.zones.TopPocket} />}
         {balance && <Marker point={geometry.pointOf(balance.center)} backX={geometry.pack.x} />}
         {ghost && <GhostMarker point={geometry.pointOf(ghost.center)} />}
       </View>
@@ -51,7 +55,8 @@ export function Cutaway({
           key={compartment}
           compartment={compartment}
           zone={geometry.zones[compartment]}
-          places={places[compartment]}
+          labelBox={places[compartment].label}
+          badgeBox={places[compartment].badge}
           grams={load[compartment]}
           preview={previews?.[compartment]}
           onPress={onZonePress}

@@ -1,10 +1,11 @@
-import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Glide } from '@/components/Glide';
 import { themedStyles, useColors } from '@/components/theme';
 import { MARKER_RADIUS } from './geometry';
 
 const SIZE = 2 * MARKER_RADIUS;
+// The arm is scaled from this length, since a width cannot glide without a layout in every frame.
+const ARM_LENGTH = 100;
 
 const centeredOn = ({ x, y }) => ({
   transform: [{ translateX: x - MARKER_RADIUS }, { translateY: y - MARKER_RADIUS }],
@@ -19,11 +20,16 @@ export function Marker({ point, backX }) {
       <Glide
         style={[
           styles.arm,
-          { left: backX, width: point.x - backX, transform: [{ translateY: point.y - 1 }] },
+          {
+            transform: [
+              { translateX: (backX + point.x - ARM_LENGTH) / 2 },
+              { translateY: point.y },
+              { scaleX: (point.x - backX) / ARM_LENGTH },
+            ],
+          },
         ]}
-      >
-        <View style={styles.anchor} />
-      </Glide>
+      />
+      <Glide style={[styles.anchor, { left: backX, transform: [{ translateY: point.y }] }]} />
       <Glide testID="marker" style={[styles.marker, centeredOn(point)]}>
         <Svg width={SIZE} height={SIZE} viewBox="-10 -10 20 20" aria-hidden>
           <Circle r={9} fill={colors.surface} stroke={colors.ink} strokeWidth={2} />
@@ -41,8 +47,15 @@ export function GhostMarker({ point }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  arm: { position: 'absolute', top: 0, height: 2, backgroundColor: colors.ink },
-  anchor: { width: 4, height: 14, marginTop: -6, backgroundColor: colors.ink },
+  arm: {
+    position: 'absolute',
+    left: 0,
+    top: -1,
+    width: ARM_LENGTH,
+    height: 2,
+    backgroundColor: colors.ink,
+  },
+  anchor: { position: 'absolute', top: -7, width: 4, height: 14, backgroundColor: colors.ink },
   marker: { position: 'absolute', left: 0, top: 0, width: SIZE, height: SIZE },
   ghost: {
     borderRadius: MARKER_RADIUS,

@@ -9,7 +9,7 @@ import { PreviewBadge } from '../PreviewBadge';
 // A label's text may be a little wider than the box that was kept clear for it.
 const widened = (box) => ({ ...box, x: box.x - 12, width: box.width + 24 });
 
-export function ZoneButton({ compartment, zone, places, grams, preview, onPress }) {
+export function ZoneButton({ compartment, zone, labelBox, badgeBox, grams, preview, onPress }) {
   const name = COMPARTMENT_NAME[compartment];
   return (
     <Tappable
@@ -18,12 +18,12 @@ export function ZoneButton({ compartment, zone, places, grams, preview, onPress 
       onPress={() => onPress(compartment)}
       style={boxStyle(zone)}
     >
-      <View style={[styles.centered, boxStyle(widened(places.label), zone)]}>
+      <View style={[styles.centered, boxStyle(widened(labelBox), zone)]}>
         <Text variant="drawnLabel">{name}</Text>
         <Text variant="drawnFigure">{formatGrams(grams)}</Text>
       </View>
       {preview && (
-        <View style={[styles.centered, boxStyle(widened(places.badge), zone)]}>
+        <View style={[styles.centered, boxStyle(widened(badgeBox), zone)]}>
           <PreviewBadge preview={preview} isDrawn />
         </View>
       )}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Glide } from '@/components/Glide';
 import { themedStyles } from '@/components/theme';
@@ -8,7 +9,7 @@ const HALF_SEAM = 1;
 // The square root keeps light zones apart, which would all look empty on a straight scale.
 const shadeOf = (share) => 0.9 * Math.sqrt(share) * (0.55 + 0.45 * share);
 
-export function ZoneShape({ zone, share, isLit }) {
+export const ZoneShape = memo(function ZoneShape({ zone, share, isLit }) {
   const styles = useStyles();
   const [topLeft, topRight, bottomRight, bottomLeft] = zone.corners;
   const corners = {
@@ -29,7 +30,7 @@ export function ZoneShape({ zone, share, isLit }) {
       <View style={[styles.outline, corners, isLit && styles.lit]} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   shade: { ...StyleSheet.absoluteFill, backgroundColor: colors.shade },

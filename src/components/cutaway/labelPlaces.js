@@ -47,13 +47,20 @@ function firstClear(places, names, obstacles) {
   return places[names.find(isClear) ?? names.at(-1)];
 }
 
-/** Boxes for each zone's label and preview badge. A label steps aside for the marker and its arm. */
-export function labelPlaces(geometry, center) {
-  const obstacles = markerBoxes(geometry, center);
-  return byCompartment((key) => {
-    const placesFor = (size) => placesIn(geometry.zones[key], size, geometry);
-    const labels = placesFor({ width: LABEL_WIDTH[key], height: LABEL_HEIGHT });
-    const label = firstClear(labels, CHOICES[key].label, obstacles);
-    return { label, badge: firstClear(placesFor(BADGE), CHOICES[key].badge, [label]) };
+/** Every box that each zone's label and badge can take. */
+export const possiblePlaces = (geometry) =>
+  byCompartment((key) => ({
+    labels: placesIn(
+      geometry.zones[key],
+      { width: LABEL_WIDTH[key], height: LABEL_HEIGHT },
+      geometry,
+    ),
+    badges: placesIn(geometry.zones[key], BADGE, geometry),
+  }));
+
+/** The boxes they take now: a label steps aside for the obstacles, and a badge for its label. */
+export const labelPlaces = (possible, obstacles) =>
+  byCompartment((key) => {
+    const label = firstClear(possible[key].labels, CHOICES[key].label, obstacles);
+    return { label, badge: firstClear(possible[key].badges, CHOICES[key].badge, [label]) };
   });
-}

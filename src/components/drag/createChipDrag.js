@@ -83,6 +83,7 @@ export function createChipDrag(shared) {
   return {
     state,
     finger: shared.finger,
+    isDragging: () => currentTouch !== null,
     gesture: createDragGesture(shared, { lift, hover, drop, release: cancel }),
     cancel,
     setScene: (next) => {

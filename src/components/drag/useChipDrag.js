@@ -1,7 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { useStore } from 'zustand';
+
 import { float } from '@/components/overlays';
 import { createChipDrag } from './createChipDrag';
 import { DragLayer } from './DragLayer';
@@ -32,6 +32,26 @@ export function useChipDrag({ grid, geometry, load, stage, onDrop }) {
 
   useEffect(() => float(<DragLayer ref={layerRef} drag={drag} />), [drag]);
 
-  const { lifted, previews, over } = useStore(drag.state);
-  return { lifted, previews, over, gesture: drag.gesture, cutawayRef, viewportRef, gridRef };
+  // A change of zone renders in slices between frames, so that the chip never stutters.
+  const [{ lifted, previews, over }, setShown] = useState(drag.state.getState);
+  useEffect(
+    () =>
+      drag.state.subscribe((next, last) => {
+        const isHover = next.lifted !== null && next.lifted === last.lifted;
+        if (isHover) startTransition(() => setShown(next));
+        else setShown(next);
+      }),
+    [drag],
+  );
+
+  return {
+    lifted,
+    previews,
+    over,
+    gesture: drag.gesture,
+    isDragging: drag.isDragging,
+    cutawayRef,
+    viewportRef,
+    gridRef,
+  };
 }

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -41,13 +41,18 @@ export function BenchPage() {
   const balance = useMemo(() => balanceOf(load), [load]);
   const grid = useMemo(() => chipGrid(lines, sizes.grid), [lines, sizes.grid]);
 
-  const { lifted, previews, over, gesture, cutawayRef, viewportRef, gridRef } = useChipDrag({
-    grid,
-    geometry,
-    load,
-    stage,
-    onDrop: (move) => moveLines([move], stage),
-  });
+  // Stable, or every chip and zone would render with each change.
+  const openChip = useCallback((line) => openEntry(line.entry, stage), [stage]);
+  const showGroup = useCallback((compartment) => listRef.current?.showGroup(compartment), []);
+
+  const { lifted, previews, over, gesture, isDragging, cutawayRef, viewportRef, gridRef } =
+    useChipDrag({
+      grid,
+      geometry,
+      load,
+      stage,
+      onDrop: (move) => moveLines([move], stage),
+    });
   const ghost = over && !previews[over].here ? previews[over].balance : null;
   const shown = ghost ?? balance;
 
@@ -77,7 +82,7 @@ export function BenchPage() {
             previews={previews}
             over={over}
             ghost={ghost}
-            onZonePress={(compartment) => listRef.current?.showGroup(compartment)}
+            onZonePress={showGroup}
           />
           <Verdict balance={shown} />
         </View>
@@ -120,9 +125,10 @@ export function BenchPage() {
             stage={stage}
             unitMode={unitMode}
             gesture={gesture}
+            isDragging={isDragging}
             lifted={lifted}
             over={over}
-            onChipPress={(line) => openEntry(line.entry, stage)}
+            onChipPress={openChip}
           />
         </>
       )}

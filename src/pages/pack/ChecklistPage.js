@@ -53,12 +53,11 @@ function rowsOf(lines, height) {
   return LOADING_ORDER.filter((compartment) => groups[compartment].length > 0).flatMap(
     (compartment) => [
       {
-        key: `group ${compartment}`,
         height: Math.round(0.62 * height),
         compartment,
         grams: massOf(groups[compartment]),
       },
-      ...groups[compartment].map((line) => ({ key: `entry ${line.entry.id}`, height, line })),
+      ...groups[compartment].map((line) => ({ height, line })),
     ],
   );
 }

@@ -50,3 +50,10 @@ test('an unexpected error shows a way back', async () => {
   expect(screen.getByRole('button', { name: /^Test pack, score 93%/ })).toBeOnTheScreen();
   logged.mockRestore();
 });
+
+test('damaged data is reported at launch, over what could be read', async () => {
+  await renderApp({ ...packRecords([{ name: 'Tent', grams: 1000 }]), settings: '{' }, '/');
+  expect(screen.getByText('Some saved data was damaged')).toBeOnTheScreen();
+  await press('OK');
+  expect(screen.getByRole('button', { name: /^Test pack, score 93%/ })).toBeOnTheScreen();
+});

@@ -1,0 +1,17 @@
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { GLIDE_MS } from './theme';
+
+// A plain CSS transition: Reanimated's view sets the same one, at several times the cost of a render.
+export function Glide({ style, ...props }) {
+  const isMotionReduced = useReducedMotion();
+  return <View style={[style, !isMotionReduced && styles.transition]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  transition: {
+    transitionProperty: 'transform, opacity',
+    transitionDuration: `${GLIDE_MS}ms`,
+    transitionTimingFunction: 'ease-out',
+  },
+});

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { Text } from '@/components/Text';
+import { themedStyles } from '@/components/theme';
+
+export function EndTag({ lid }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tag, { left: lid.x + lid.width / 2, top: lid.y - 8 }]}>
+      <Text variant="drawnLabel" tone="surface">
+        End of trip
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tag: {
+    position: 'absolute',
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: 2,
+    backgroundColor: colors.ink,
+  },
+}));
