@@ -15,7 +15,12 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`, '/@react-native/babel-preset/'],
   transform: { '\\.mjs$': 'babel-jest' },
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // Its source, as Metro takes it: the built copy has lost some of its worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
 });
 
 module.exports = {

@@ -58,10 +58,10 @@ export async function typeItem(page, name, grams) {
   await field(page, 'Grams').fill(grams);
 }
 
-export async function createPack(page, template) {
+export async function createPack(page, template, name = 'My trip') {
   await press(page, 'New pack');
   await choose(page, template);
-  await field(page, 'Name').fill('My trip');
+  await field(page, 'Name').fill(name);
   await press(page, 'Create');
   await page.getByTestId('score').waitFor();
 }

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { layout } from '@/components/Row';
@@ -38,6 +38,8 @@ export function ChipList({
   const { top, bottom, scrollProps } = useScrollWindow(viewportHeight, gridTop + grid.height);
   const animated = !useReducedMotion();
   useGestureClaim(gridRef, isDragging);
+  // In a browser the claim holds the list still, and switching scrolling off would restyle every chip.
+  const scrollEnabled = Platform.OS === 'web' || !lifted;
 
   useImperativeHandle(ref, () => ({
     showGroup(compartment) {
@@ -79,7 +81,12 @@ export function ChipList({
 
   return (
     <View ref={viewportRef} testID="bench-viewport" collapsable={false} style={layout.fill}>
-      <ScrollView ref={scrollRef} testID="bench-list" scrollEnabled={!lifted} {...scrollProps}>
+      <ScrollView
+        ref={scrollRef}
+        testID="bench-list"
+        scrollEnabled={scrollEnabled}
+        {...scrollProps}
+      >
         {header && (
           <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
             {header}

@@ -15,6 +15,8 @@ const AT_REST = { lifted: null, previews: null, over: null, rider: null };
 
 // Fingers hide what is under them, so the chip rides this far above.
 const ABOVE_FINGER = 22;
+// Its width over its height: shorter than a chip in the list, so that it hides little of the cutaway.
+const RIDER_SHAPE = 2.6;
 
 /** A drag goes lift, hover, then drop or cancel. Its state changes only at those steps. */
 export function createChipDrag(shared) {
@@ -41,7 +43,7 @@ export function createChipDrag(shared) {
     const over = targetAt(targets, shared.finger.get());
     shared.targets.set(targets);
     shared.lit.set(over);
-    const size = { width: Math.min(grid.chipWidth, 0.6 * grid.width), height: grid.chipHeight };
+    const size = { width: RIDER_SHAPE * grid.chipHeight, height: grid.chipHeight };
     const offset = {
       x: gridFrame.x - layer.x - size.width / 2,
       y: gridFrame.y - layer.y - size.height - ABOVE_FINGER,

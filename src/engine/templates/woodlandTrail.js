@@ -15,7 +15,7 @@ export const woodlandTrail = {
       gear('Stove', 'KitchenWater', 75),
       gear('Pot and spoon', 'KitchenWater', 170),
       gear('Water reservoir', 'KitchenWater', 140),
-      gear('Food bag and hanging line', 'KitchenWater', 110),
+      gear('Food bag and line', 'KitchenWater', 110),
     ]),
     ...packedIn('BaseSleeping', [
       gear('Sleeping bag', 'SleepSystem', 850),
