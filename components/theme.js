@@ -70,13 +70,11 @@ export const useColors = () => PALETTES[use(SchemeContext)];
 
 /** Turns styles written from the colours into a hook that gives the current theme's. */
 export function themedStyles(stylesFor) {
-  const sheets = {};
-  return function useStyles() {
-    return sheetFor(use(SchemeContext));
+  const sheets = {
+    light: StyleSheet.create(stylesFor(light)),
+    dark: StyleSheet.create(stylesFor(dark)),
   };
-
-  function sheetFor(scheme) {
-    sheets[scheme] ??= StyleSheet.create(stylesFor(PALETTES[scheme]));
-    return sheets[scheme];
-  }
+  return function useStyles() {
+    return sheets[use(SchemeContext)];
+  };
 }

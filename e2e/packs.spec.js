@@ -223,3 +223,13 @@ test('an unexpected error shows a way back', async ({ page }) => {
   await press(page, 'Go to my packs');
   await expect(button(page, /^Test pack/)).toBeVisible();
 });
+
+test('one category alone is a full ring', async ({ page }) => {
+  await openWith(page, TENT, '/pack/p/breakdown');
+  const slice = page.getByRole('img', { name: 'Weight by category: Shelter 100%' }).locator('path');
+  // The top, where a slice would begin and end, then the bottom and the hole.
+  const filled = await slice.evaluate((path) =>
+    [-70, 70, 0].map((y) => path.isPointInFill(new DOMPoint(0, y))),
+  );
+  expect(filled).toEqual([true, true, false]);
+});

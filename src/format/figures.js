@@ -1,7 +1,7 @@
 import { BAND } from '@/src/engine/balance';
 import { formatGrams, formatHundredths } from './units';
 
-export const NO_FIGURE = '—';
+const NO_FIGURE = '—';
 
 export const BAND_TEXT = `${BAND.low}–${BAND.high}%`;
 

@@ -1,5 +1,5 @@
 // A mark counts only after a letter: many scripts need them, and emoji leave them behind.
-const WORD = /\p{L}[\p{L}\p{M}\p{Nd}]*|\p{Nd}+(?:\p{L}[\p{L}\p{M}\p{Nd}]*)?/gu;
+const WORD = /[\p{L}\p{Nd}][\p{L}\p{M}\p{Nd}]*/gu;
 
 export function manifestFileName(packName, extension) {
   const slug = packName.toLowerCase().normalize('NFC').match(WORD)?.join('-') ?? 'pack';

@@ -81,6 +81,19 @@ test('deleting all data leaves storage empty, copies of damaged text included', 
   expect(planner.records()).toEqual(EMPTY_RECORDS);
 });
 
+test('entries are not restored before the packs they name', async () => {
+  const { planner, storage, original } = await start();
+  storage.beforeWrite = refusing(
+    (key, text) => key === 'settings' || (key === 'packs' && text !== null),
+  );
+  expect(await planner.deleteAllData()).toBe(false);
+  expect(storage.texts).toEqual({ gearItems: original.gearItems });
+
+  storage.beforeWrite = () => {};
+  await planner.updateSettings({ unitMode: 'g_kg_lb' });
+  expect(storage.texts).toMatchObject(original);
+});
+
 describe('at the size limit', () => {
   // Three bytes a character: counting characters would let this through.
   const bulky = { name: 'Tent', grams: 1, notes: '山'.repeat(500) };

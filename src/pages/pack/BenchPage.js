@@ -90,7 +90,7 @@ export function BenchPage() {
           <ScoreRing
             size={sizes.ringSize}
             score={shown?.score}
-            currentScore={ghost ? balance.score : undefined}
+            currentScore={ghost ? balance?.score : undefined}
             onPress={() => openSheet(<WhySheet lines={lines} stage={stage} />)}
           />
           {!isStacked && readouts}
