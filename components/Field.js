@@ -20,7 +20,7 @@ export function Input({ label, style, ...props }) {
   );
 }
 
-export function Field({ label, hint, error, ...props }) {
+export function Field({ label, error, ...props }) {
   const styles = useStyles();
   const errorId = useId();
 
@@ -41,11 +41,6 @@ export function Field({ label, hint, error, ...props }) {
       {error && (
         <Text id={errorId} role="alert" variant="small" tone="bad">
           {error}
-        </Text>
-      )}
-      {hint && (
-        <Text variant="small" tone="muted">
-          {hint}
         </Text>
       )}
     </View>

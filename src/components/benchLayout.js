@@ -1,4 +1,5 @@
 import { LARGE_TEXT_SCALE } from '@/components/typography';
+import { clamp } from './clamp';
 
 export const BENCH_MARGIN = 12;
 export const CHIP_GAP = 6;
@@ -8,8 +9,6 @@ export const VERDICT_HEIGHT = 24;
 const SMALLEST_PANEL = 244;
 // What the side column needs besides the ring: two gauges, the total, the stage switch and padding.
 const SIDE_WITHOUT_RING = 168;
-
-const clamp = (value, low, high) => Math.max(low, Math.min(value, high));
 
 /**
  * Shares out the space between header and tabs, leaving at least two rows of chips. Where text is

@@ -1,4 +1,4 @@
-import { byCompartment } from './compartments.js';
+import { byCompartment, COMPARTMENTS } from './compartments.js';
 
 // A line is a pack entry joined to its gear item. A load is the grams in each compartment.
 export const lineOf = (entry, item) => ({ entry, item, mass: item.grams * entry.quantity });
@@ -29,4 +29,16 @@ export function groupLines(lines) {
   for (const line of lines) groups[line.entry.compartment].push(line);
   for (const group of Object.values(groups)) group.sort(heaviestFirst);
   return groups;
+}
+
+/** The compartments that hold anything, in the given order, as `{ compartment, lines, grams }`. */
+export function filledCompartments(lines, order = COMPARTMENTS) {
+  const groups = groupLines(lines);
+  return order
+    .map((compartment) => ({
+      compartment,
+      lines: groups[compartment],
+      grams: massOf(groups[compartment]),
+    }))
+    .filter((group) => group.lines.length > 0);
 }

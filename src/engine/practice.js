@@ -1,11 +1,7 @@
+import { CATEGORIES } from './categories.js';
+
 const ANY = Infinity;
-const upTo = (grams) => ({
-  Shelter: grams,
-  SleepSystem: grams,
-  KitchenWater: grams,
-  Essentials: grams,
-  Apparel: grams,
-});
+const upTo = (grams) => Object.fromEntries(CATEGORIES.map((category) => [category, grams]));
 
 // Packing practice, in grams. A category that is not listed does not qualify.
 export const PRACTICE = {

@@ -1,6 +1,5 @@
 import Papa from 'papaparse';
-import { COMPARTMENTS } from '@/src/engine/compartments';
-import { groupLines } from '@/src/engine/load';
+import { filledCompartments } from '@/src/engine/load';
 import { CATEGORY_NAME, COMPARTMENT_NAME } from './labels';
 
 const HEADER = 'name,category,compartment,quantity,grams_each,grams_total,consumable,status,notes';
@@ -21,8 +20,7 @@ const rowOf = ({ entry, item, mass }) => [
 ];
 
 export function manifestCsv(lines) {
-  const groups = groupLines(lines);
-  const rows = COMPARTMENTS.flatMap((compartment) => groups[compartment].map(rowOf));
+  const rows = filledCompartments(lines).flatMap((group) => group.lines.map(rowOf));
   const csv = Papa.unparse([HEADER.split(','), ...rows], { escapeFormulae: FORMULA_START });
   // Excel reads UTF-8 only after a byte-order mark.
   return /[\u0080-\uffff]/.test(csv) ? `\ufeff${csv}` : csv;

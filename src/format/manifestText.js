@@ -1,5 +1,4 @@
-import { COMPARTMENTS } from '@/src/engine/compartments';
-import { groupLines, massOf } from '@/src/engine/load';
+import { filledCompartments } from '@/src/engine/load';
 import { summaryOf } from '@/src/engine/weights';
 import { formatPercent } from './figures';
 import { COMPARTMENT_NAME, WEIGHT_CLASS_NAME } from './labels';
@@ -11,20 +10,18 @@ const describe = (line) =>
 
 export function manifestText({ pack, lines, settings }) {
   const { total, base, weightClass, score } = summaryOf(lines, settings);
-  const groups = groupLines(lines);
+
   return [
     pack.name,
     `Total: ${formatTotal(total, settings.unitMode)}`,
     `Base weight: ${formatTotal(base, settings.unitMode)}`,
     `Class: ${WEIGHT_CLASS_NAME[weightClass]}`,
     `Balance score: ${formatPercent(score)}`,
-    ...COMPARTMENTS.filter((compartment) => groups[compartment].length > 0).flatMap(
-      (compartment) => [
-        '',
-        `${COMPARTMENT_NAME[compartment]}: ${formatTotal(massOf(groups[compartment]), settings.unitMode)}`,
-        ...groups[compartment].map(describe),
-      ],
-    ),
+    ...filledCompartments(lines).flatMap((group) => [
+      '',
+      `${COMPARTMENT_NAME[group.compartment]}: ${formatTotal(group.grams, settings.unitMode)}`,
+      ...group.lines.map(describe),
+    ]),
     '',
   ].join('\n');
 }

@@ -45,6 +45,9 @@ export function describeScoreChange(before, after) {
 
 export const describeMove = ({ line, to }) => `${line.item.name} to ${COMPARTMENT_NAME[to]}`;
 
+export const describeStay = ({ entry, item }) =>
+  `${item.name} stays in ${COMPARTMENT_NAME[entry.compartment]}`;
+
 export const describeMoved = (moves) =>
   moves.length === 1
     ? `${moves[0].line.item.name} moved to ${COMPARTMENT_NAME[moves[0].to]}`

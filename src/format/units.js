@@ -20,5 +20,5 @@ export function formatTotal(grams, unitMode) {
   return conversions ? `${formatGrams(grams)} (${conversions})` : formatGrams(grams);
 }
 
-export const formatCount = (count, one, many = `${one}s`) =>
-  `${formatNumber(count)} ${count === 1 ? one : many}`;
+export const formatCount = (count, noun) =>
+  `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;

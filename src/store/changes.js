@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { TEMPLATES, templateLines } from '@/src/engine/templates';
+import { templateByKey, templateLines } from '@/src/engine/templates';
 import { copyName } from './copyName';
 import { GearItem, Pack, PackEntry, Settings } from './schema';
 
@@ -71,7 +71,7 @@ export const deleteItem = (records, id) => ({
 
 export function createPack(records, fields, make) {
   const pack = created(Pack, fields, make);
-  const template = TEMPLATES.find(({ key }) => key === pack.templateKey);
+  const template = templateByKey(pack.templateKey);
   const lines = template ? templateLines(template) : [];
   const items = lines.map((line) => created(GearItem, line.item, make));
   const entries = lines.map((line, index) =>

@@ -1,6 +1,7 @@
 import { COMPARTMENTS } from '@/src/engine/compartments';
 import { groupLines } from '@/src/engine/load';
 import { BENCH_MARGIN, CHIP_GAP } from '../benchLayout';
+import { clamp } from '../clamp';
 
 // A screen's width is seldom whole, and a row that overflowed by a hair would wrap.
 const ROUNDING_ROOM = 0.25;
@@ -18,6 +19,7 @@ export function chipGrid(lines, { width, columns, chipHeight, headingHeight }) {
     const group = {
       compartment,
       lines: linesIn[compartment],
+      rows,
       y: height,
       height: headingHeight + rows * rowHeight,
     };
@@ -31,23 +33,18 @@ const rowAt = (grid, group, y) => Math.floor((y - group.y - grid.headingHeight) 
 
 /** A group's lines in the rows that reach between `top` and `bottom`, and its height above and below them. */
 export function rowsBetween(grid, group, top, bottom) {
-  const rowCount = Math.ceil(group.lines.length / grid.columns);
-  const withinGroup = (row) => Math.min(Math.max(row, 0), rowCount);
-  const first = withinGroup(rowAt(grid, group, top));
-  const end = withinGroup(rowAt(grid, group, bottom) + 1);
+  const first = clamp(rowAt(grid, group, top), 0, group.rows);
+  const end = clamp(rowAt(grid, group, bottom) + 1, 0, group.rows);
   return {
     above: grid.headingHeight + first * grid.rowHeight,
     lines: group.lines.slice(first * grid.columns, end * grid.columns),
-    below: (rowCount - end) * grid.rowHeight,
+    below: (group.rows - end) * grid.rowHeight,
   };
 }
 
 export function lineAt(grid, { x, y }) {
   const group = grid.groups.findLast((candidate) => candidate.y <= y);
   if (!group) return undefined;
-  const column = Math.min(
-    Math.max(Math.floor((x * grid.columns) / grid.width), 0),
-    grid.columns - 1,
-  );
+  const column = clamp(Math.floor((x * grid.columns) / grid.width), 0, grid.columns - 1);
   return group.lines[rowAt(grid, group, y) * grid.columns + column];
 }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { hideToast } from '@/components/overlays';
 import { previewsFor } from '@/src/engine/preview';
 import { COMPARTMENT_NAME } from '@/src/format/labels';
-import { describePreview } from '@/src/format/sentences';
+import { describePreview, describeStay } from '@/src/format/sentences';
 import { announce } from '@/src/platform/announce';
 import { hapticTick } from '@/src/platform/haptics';
 import { measureInWindow } from '@/src/platform/measure';
@@ -78,8 +78,7 @@ export function createChipDrag(shared) {
   function cancel() {
     const { lifted } = state.getState();
     finish();
-    if (lifted)
-      announce(`${lifted.item.name} stays in ${COMPARTMENT_NAME[lifted.entry.compartment]}`);
+    if (lifted) announce(describeStay(lifted));
   }
 
   return {

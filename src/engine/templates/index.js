@@ -5,6 +5,8 @@ import { woodlandTrail } from './woodlandTrail.js';
 
 export const TEMPLATES = [alpineTraverse, woodlandTrail, fastSolo];
 
+export const templateByKey = (key) => TEMPLATES.find((template) => template.key === key);
+
 /** A template's slots as lines, with the fields that its entries and items will get. */
 export const templateLines = ({ slots }) =>
   slots.map(({ name, category, compartment, suggestedGrams, consumable, quantity }, sortIndex) =>

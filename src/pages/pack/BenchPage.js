@@ -1,7 +1,5 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { openSheet } from '@/components/overlays';
 import { themedStyles } from '@/components/theme';
 import { WhySheet } from '@/src/components/advice/WhySheet';
@@ -18,9 +16,9 @@ import { balanceOf } from '@/src/engine/balance';
 import { loadOf } from '@/src/engine/load';
 import { openEntry } from '../shared/EntrySheet';
 import { moveLines } from '../shared/moves';
-import { addGear } from '../shared/navigation';
 import { useLines, useSettings } from '../shared/useRecords';
 import { AdviceStrip } from './AdviceStrip';
+import { NoGear } from './NoGear';
 import { PackScreen, usePack } from './PackScreen';
 import { UndoButton } from './UndoButton';
 import { useBenchLayout } from './useBenchLayout';
@@ -97,12 +95,11 @@ export function BenchPage() {
         </View>
       </View>
       {lines.length === 0 ? (
-        <EmptyState
+        <NoGear
+          packId={packId}
           title="Add gear to see balance"
           message="Pick from your gear list, or make new items."
-        >
-          <Button kind="primary" icon="plus" title="Choose gear" onPress={() => addGear(packId)} />
-        </EmptyState>
+        />
       ) : (
         <>
           {!isStacked && <AdviceStrip {...advice} previews={previews} over={over} />}

@@ -8,14 +8,13 @@ import { withoutSuggestion } from '@/src/components/advice/stripText';
 import { planFor, suggestionFor } from '@/src/engine/advice';
 import { balanceOf } from '@/src/engine/balance';
 import { loadOf } from '@/src/engine/load';
-import { COMPARTMENT_NAME } from '@/src/format/labels';
+import { describeStay } from '@/src/format/sentences';
 import { planner } from '@/src/store/planner';
 import { moveLines } from '../shared/moves';
 import { useLines } from '../shared/useRecords';
 
-async function keepHere({ entry, item }) {
-  if (await planner.setPinned(entry.id, true))
-    showToast(`${item.name} stays in ${COMPARTMENT_NAME[entry.compartment]}`);
+async function keepHere(line) {
+  if (await planner.setPinned(line.entry.id, true)) showToast(describeStay(line));
 }
 
 export function PlanSheet({ packId }) {

@@ -4,7 +4,7 @@ import { Choice } from '@/components/Choice';
 import { Field } from '@/components/Field';
 import { Screen } from '@/components/Screen';
 import { ScrollPage } from '@/components/ScrollPage';
-import { TEMPLATES, templateLines } from '@/src/engine/templates';
+import { templateByKey, TEMPLATES, templateLines } from '@/src/engine/templates';
 import { summaryOf } from '@/src/engine/weights';
 import { WEIGHT_CLASS_NAME } from '@/src/format/labels';
 import { formatCount, formatTotal } from '@/src/format/units';
@@ -31,7 +31,7 @@ function templateOption(template, settings) {
   };
 }
 
-const nameOf = (templateKey) => TEMPLATES.find(({ key }) => key === templateKey)?.name ?? '';
+const nameOf = (templateKey) => templateByKey(templateKey)?.name ?? '';
 
 export function NewPackPage() {
   const settings = useSettings();
